@@ -1,0 +1,42 @@
+// These ship untranspiled source or ES modules.
+const TRANSPILED = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'lucide-react-native',
+  '@shopify/flash-list',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+];
+
+function phoneProject(platform, testMatch) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch,
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSPILED.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'rules',
+      testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/src/services/'],
+    },
+    phoneProject('ios', [
+      '<rootDir>/{src,test}/**/*.test.tsx',
+      '<rootDir>/src/services/**/*.test.ts',
+    ]),
+    phoneProject('android', ['<rootDir>/test/*.test.tsx']),
+  ],
+};
