@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { titleSchema } from './text';
+import { instantSchema, timeSchema } from './time';
+
+export const routineSchema = z.object({
+  id: z.string().min(1),
+  title: titleSchema,
+  scheduleType: z.enum(['daily', 'weekdays', 'timesPerWeek']),
+  /** 1 is Monday and 7 is Sunday. */
+  weekdays: z.array(z.number().int().min(1).max(7)),
+  timesPerWeek: z.number().int().min(1).max(7).nullable(),
+  timeOfDay: timeSchema.nullable(),
+  active: z.boolean(),
+  showUpCount: z.number().int().nonnegative(),
+  createdAt: instantSchema,
+  /** A deleted routine keeps its row, so History can still name its fruit. */
+  deletedAt: instantSchema.nullable(),
+});
+
+export type Routine = z.infer<typeof routineSchema>;

@@ -1,0 +1,33 @@
+import type { Plan } from '../types/task';
+import type { Day, Instant, Moment, Time, WallClock } from '../types/time';
+import { shiftDay } from './days';
+import { toMinutes } from './times';
+import { wallClockAt } from './wallClock';
+
+/** Whether a time is in the hours after midnight that still belong to the day before. */
+export function isSmallHours(time: Time, dayStartHour: number): boolean {
+  return toMinutes(time) < dayStartHour * 60;
+}
+
+export function plannerDayOf({ date, time }: WallClock, dayStartHour: number): Day {
+  return isSmallHours(time, dayStartHour) ? shiftDay(date, -1) : date;
+}
+
+export function momentAt(instant: Instant, timeZone: string, dayStartHour: number): Moment {
+  const wallClock = wallClockAt(instant, timeZone);
+  const today = plannerDayOf(wallClock, dayStartHour);
+  return { ...wallClock, instant, timeZone, dayStartHour, today };
+}
+
+/** Gives a chosen time its date: 01:00 "today" is tonight, and a time alone is on today's date. */
+export function resolvePlan({ date, startTime }: Plan, now: Moment): Plan {
+  if (startTime === null) return { date, startTime };
+  const meansTonight =
+    isSmallHours(startTime, now.dayStartHour) && (date ?? now.today) === now.today;
+  return { date: meansTonight ? shiftDay(now.today, 1) : (date ?? now.date), startTime };
+}
+
+export function isStillAhead({ date, startTime }: Plan, now: WallClock): boolean {
+  if (date === null || startTime === null) return false;
+  return date === now.date ? startTime > now.time : date > now.date;
+}
