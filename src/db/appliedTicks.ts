@@ -1,0 +1,4 @@
+import { appliedTickSchema } from '../types/appliedTick';
+import { defineTable } from './table';
+
+export const appliedTicksTable = defineTable('appliedTicks', appliedTickSchema);
