@@ -1,0 +1,67 @@
+import { t } from '../../i18n';
+import { selectFormats } from '../../store/selectors';
+import type { State } from '../../store/store';
+import type { Finish, Plan, Task } from '../../types/task';
+import { changeTasks, type TaskCommand } from './changeTasks';
+import { added, type NewTask } from './create';
+import { edited, type TaskEdits } from './edit';
+import { finished, reopened } from './finish';
+import { movedToTop, planned, SOMEDAY } from './plan';
+import { deleted, letGo } from './remove';
+
+const idsOf = (tasks: Task[]) => tasks.map((task) => task.id);
+
+/** A message names one task by its title, and several by their number. */
+export function naming(tasks: Pick<Task, 'title'>[]) {
+  return { count: tasks.length, title: tasks[0]?.title ?? '' };
+}
+
+function placeOf(state: State, plan: Plan): string {
+  return plan.date === null ? t('tasks.yourBasket') : selectFormats(state).plan(plan);
+}
+
+export function addTask(task: NewTask): TaskCommand {
+  return (dispatch, getState) => {
+    const place = placeOf(getState(), { ...SOMEDAY, ...task });
+    return dispatch(
+      changeTasks((input) => added(input, [task]), t('tasks.added', { title: task.title, place })),
+    );
+  };
+}
+
+export function editTask(task: Task, edits: TaskEdits): TaskCommand {
+  const message = t('tasks.saved', { title: edits.title ?? task.title });
+  return changeTasks((input) => edited(input, task.id, edits), message);
+}
+
+export function planTasks(tasks: Task[], plan: Plan): TaskCommand {
+  return (dispatch, getState) => {
+    const message = t('tasks.moved', { ...naming(tasks), place: placeOf(getState(), plan) });
+    return dispatch(changeTasks((input) => planned(input, idsOf(tasks), plan), message));
+  };
+}
+
+export function moveToTop({ id, title }: Task): TaskCommand {
+  return changeTasks((input) => movedToTop(input, id), t('tasks.movedToTop', { title }));
+}
+
+export function finishTask({ id, title }: Task, status: Finish): TaskCommand {
+  return async (dispatch, _, { haptics }) => {
+    const message = t(`tasks.finished.${status}`, { title });
+    const outcome = await dispatch(changeTasks((input) => finished(input, [id], status), message));
+    if (outcome) haptics.tick();
+    return outcome;
+  };
+}
+
+export function reopenTask({ id, title }: Task): TaskCommand {
+  return changeTasks((input) => reopened(input, id), t('tasks.reopened', { title }));
+}
+
+export function deleteTask({ id, title }: Task): TaskCommand {
+  return changeTasks((input) => deleted(input, id), t('tasks.deleted', { title }));
+}
+
+export function letTasksGo(tasks: Task[]): TaskCommand {
+  return changeTasks((input) => letGo(input, idsOf(tasks)), t('tasks.letGo', naming(tasks)));
+}

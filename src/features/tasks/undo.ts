@@ -1,0 +1,28 @@
+import type { Task } from '../../types/task';
+import type { TaskChange, TaskIndex } from './taskIndex';
+
+/** One task on both sides of a change. A new task has no before, and a deleted one no after. */
+export type Revision = { id: string; before?: Task; after?: Task };
+
+export function revisionsOf(tasks: TaskIndex, { save = [], remove = [] }: TaskChange): Revision[] {
+  return [
+    ...save.map((after) => ({ id: after.id, before: tasks.get(after.id), after })),
+    ...remove.map((id) => ({ id, before: tasks.get(id) })),
+  ];
+}
+
+/** Puts tasks back as they were, except any that has been ticked elsewhere since. */
+export function undone(tasks: TaskIndex, revisions: Revision[]): TaskChange {
+  const undoable = revisions.filter(({ id, after }) => {
+    const current = tasks.get(id);
+    return !current || current.isContainer || current.status === after?.status;
+  });
+  // The link to a device reminder describes the phone as it is now, so it is never rewound.
+  const linkOf = (id: string) => tasks.get(id)?.externalReminderId ?? null;
+  return {
+    save: undoable.flatMap(({ id, before }) =>
+      before ? { ...before, externalReminderId: linkOf(id) } : [],
+    ),
+    remove: undoable.filter(({ before }) => !before).map(({ id }) => id),
+  };
+}

@@ -1,0 +1,42 @@
+import type { Task } from '../../types/task';
+import type { Day } from '../../types/time';
+import { shiftDay } from '../../utils/days';
+import { compareText } from '../../utils/lists';
+import { isSmallHours } from '../../utils/plannerDay';
+import { followsParent } from '../tasks/family';
+import { isOpen, type TaskIndex } from '../tasks/taskIndex';
+
+/** The rows of one planner day. Steps that follow one of them are drawn under it instead. */
+export type DayPlan = { timed: Task[]; anyTime: Task[] };
+
+const AFTER_EVERY_TIME = '24:00';
+
+/** Timed tasks in start order, then the others in their own order. */
+export function byTimeOfDay(a: Task, b: Task): number {
+  return (
+    compareText(a.startTime ?? AFTER_EVERY_TIME, b.startTime ?? AFTER_EVERY_TIME) ||
+    a.sortIndex - b.sortIndex
+  );
+}
+
+/** What is planned for the day and its night, and whatever else was finished on it. */
+export function dayPlan(tasks: TaskIndex, day: Day, dayStartHour: number): DayPlan {
+  const nextDay = shiftDay(day, 1);
+  const isPlanned = ({ date, startTime }: Task) =>
+    date === day ||
+    (date === nextDay && startTime !== null && isSmallHours(startTime, dayStartHour));
+  const belongs = (task?: Task) =>
+    task !== undefined && (isOpen(task) ? isPlanned(task) : task.finishedOn === day);
+  const isTimed = (task: Task) => task.startTime !== null && isPlanned(task);
+  const isUnderParent = (task: Task) =>
+    belongs(tasks.get(task.parentId)) &&
+    (isOpen(task) ? followsParent(tasks, task) : !isTimed(task));
+
+  const rows = tasks.all.filter((task) => belongs(task) && !isUnderParent(task));
+  return {
+    timed: rows
+      .filter(isTimed)
+      .sort((a, b) => compareText(a.date ?? '', b.date ?? '') || byTimeOfDay(a, b)),
+    anyTime: rows.filter((task) => !isTimed(task)),
+  };
+}
