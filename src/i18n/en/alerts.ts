@@ -1,1 +1,7 @@
-export const alerts = {} as const;
+export const alerts = {
+  channels: {
+    task: 'Task reminders',
+    routine: 'Routines',
+    focus: 'Focus timer',
+  },
+} as const;
