@@ -1,1 +1,3 @@
-export const focus = {} as const;
+export const focus = {
+  thanks: 'You gave it some time. That counts.',
+} as const;
