@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAppearance } from '../../components/appearance';
 import { depthFor } from './depth';
 import { Backdrop } from './scene/Backdrop';
 import { BathingMiso } from './scene/BathingMiso';
 import { DroppedYuzu } from './scene/DroppedYuzu';
+import { Ripple } from './scene/Ripple';
 import { placeFruit, type Spot } from './scene/spots';
 import { percent, STAGE } from './scene/stage';
 import { StageSvg } from './scene/StageSvg';
@@ -22,6 +24,7 @@ type BathSceneProps = { fruitCount: number; framing: keyof typeof FRAMES };
 
 /** Miso's bath. Whatever moves is a view of its own, so no drawing is redrawn in a frame. */
 export function BathScene({ fruitCount, framing }: BathSceneProps) {
+  const { reducedMotion } = useAppearance();
   const countBefore = useCountBefore(fruitCount);
   const depth = depthFor(fruitCount);
   const frame = FRAMES[framing];
@@ -32,10 +35,12 @@ export function BathScene({ fruitCount, framing }: BathSceneProps) {
     height: percent(STAGE.height, frame.height),
   };
 
+  const fruit = placeFruit(fruitCount).map((yuzu) => ({ ...yuzu, isNew: yuzu.nth > countBefore }));
+  const landing = reducedMotion ? [] : fruit.filter(({ isNew }) => isNew);
   const fruitAt = (place: Spot['place']) =>
-    placeFruit(fruitCount)
+    fruit
       .filter(({ spot }) => spot.place === place)
-      .map(({ nth, spot }) => <DroppedYuzu key={nth} spot={spot} isNew={nth > countBefore} />);
+      .map(({ nth, spot, isNew }) => <DroppedYuzu key={nth} spot={spot} isNew={isNew} />);
 
   return (
     <View aria-hidden style={[styles.frame, { aspectRatio: frame.width / frame.height }]}>
@@ -51,6 +56,9 @@ export function BathScene({ fruitCount, framing }: BathSceneProps) {
         <StageSvg>
           <NearWater depth={depth} />
         </StageSvg>
+        {landing.map(({ nth, spot }) => (
+          <Ripple key={nth} spot={spot} />
+        ))}
         {fruitAt('near')}
       </View>
     </View>

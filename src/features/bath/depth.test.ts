@@ -1,6 +1,6 @@
 import { depthFor } from './depth';
 
-test.each([
+it.each([
   [0, 0],
   [1, 1],
   [2, 1],
