@@ -1,4 +1,11 @@
-import { appliedTickSchema } from '../types/appliedTick';
+import { appliedTickSchema, type AppliedTick } from '../types/appliedTick';
+import type { Sql } from './sql';
 import { defineTable } from './table';
 
 export const appliedTicksTable = defineTable('appliedTicks', appliedTickSchema);
+
+export function readAppliedTicks(sql: Sql, ids: string[]): Promise<AppliedTick[]> {
+  return appliedTicksTable.select(sql, 'WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(ids),
+  ]);
+}

@@ -12,6 +12,7 @@ const snapshotDaySchema = z.object({
   startsAt: instantSchema,
   endsAt: instantSchema,
   title: z.string(),
+  weekday: z.string(),
   fruit: z.number().int().nonnegative(),
   tasks: z.array(snapshotTaskSchema),
   whenEmpty: z.string(),
