@@ -8,7 +8,6 @@ import { joinDetails } from '../../utils/formats';
 
 export const TICK_ACTION = 'TICK';
 
-const MOST_TASKS = 5;
 const PADDING = 6;
 const ROW_HEIGHT = 48;
 /** The two lines of a row at the usual text size. */
@@ -20,7 +19,7 @@ export function AndroidWidget({ day, height, fontScale, colours }: Props) {
   const rowHeight = Math.max(ROW_HEIGHT, Math.ceil(TEXT_HEIGHT * fontScale));
   const rowsThatFit = Math.max(1, Math.floor((height - 2 * PADDING - metrics.target) / rowHeight));
   const rows = day?.tasks
-    .slice(0, Math.min(rowsThatFit, MOST_TASKS))
+    .slice(0, rowsThatFit)
     .map((task) => (
       <Row key={task.id} task={task} day={day} height={rowHeight} colours={colours} />
     ));

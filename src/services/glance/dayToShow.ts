@@ -2,6 +2,8 @@ import type { Snapshot, SnapshotDay } from '../../types/snapshot';
 import type { Tick } from '../../types/tick';
 import type { Instant } from '../../types/time';
 
+const TASKS_SHOWN = 5;
+
 /** The day that holds the instant, as it will be once the pending ticks are counted. */
 export function dayToShow(
   snapshot: Snapshot | undefined,
@@ -12,6 +14,7 @@ export function dayToShow(
     ({ startsAt, endsAt }) => startsAt <= instant && instant < endsAt,
   );
   if (!day) return undefined;
-  const tasks = day.tasks.filter((task) => !pending.some((tick) => tick.taskId === task.id));
-  return { ...day, tasks, fruit: day.fruit + day.tasks.length - tasks.length };
+  const remaining = day.tasks.filter((task) => !pending.some((tick) => tick.taskId === task.id));
+  const fruit = day.fruit + day.tasks.length - remaining.length;
+  return { ...day, fruit, tasks: remaining.slice(0, TASKS_SHOWN) };
 }
