@@ -11,11 +11,20 @@ const TRANSPILED = [
   'immer',
 ];
 
+const moduleNameMapper = {
+  // Jest 29 picks the wrong one of chrono-node's export patterns.
+  '^chrono-node/en$': require.resolve('chrono-node/en'),
+  // Metro takes this source. Jest would take the CommonJS build, whose worklets Babel cannot find.
+  '^react-native-gesture-handler/ReanimatedSwipeable$':
+    'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+};
+
 function phoneProject(platform, testMatch) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch,
+    moduleNameMapper,
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED.join('|')})`,
@@ -30,6 +39,7 @@ module.exports = {
   projects: [
     {
       displayName: 'rules',
+      moduleNameMapper,
       testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/services/'],
     },

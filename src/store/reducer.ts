@@ -8,6 +8,7 @@ import { MONDAY } from '../utils/days';
 import { compareText, mergeSorted } from '../utils/lists';
 import { momentAt } from '../utils/plannerDay';
 import { committed, loaded, regionRead, timePassed, type MirroredTable } from './events';
+import { syncStop } from './syncStop';
 
 function applyChange<T extends { id: string }>(
   records: T[],
@@ -71,6 +72,7 @@ export const reducer = combineReducers({
   region,
   revision,
   settings,
+  syncStop,
   tasks,
   checkIns: mirror('checkIns'),
   routines: mirror('routines'),

@@ -1,12 +1,9 @@
 import { z } from 'zod';
-import { t } from '../i18n';
 import { notesSchema, titleSchema } from './text';
 import { daySchema, instantSchema, timeSchema } from './time';
 
 export const DURATION = { min: 5, max: 480, usual: 30 } as const;
 export const EFFORTS = ['light', 'medium', 'heavy'] as const;
-
-const durationMessage = t('form.minutesBetween', { min: DURATION.min, max: DURATION.max });
 
 export const taskSchema = z.object({
   id: z.string().min(1),
@@ -14,11 +11,7 @@ export const taskSchema = z.object({
   notes: notesSchema,
   date: daySchema.nullable(),
   startTime: timeSchema.nullable(),
-  durationMin: z
-    .number()
-    .int()
-    .min(DURATION.min, durationMessage)
-    .max(DURATION.max, durationMessage),
+  durationMin: z.number().int().min(DURATION.min).max(DURATION.max),
   effort: z.enum(EFFORTS),
   status: z.enum(['open', 'done', 'tried']),
   gentleFrom: titleSchema.nullable(),
@@ -48,3 +41,17 @@ export type Effort = Task['effort'];
 /** The two ways to earn a fruit. */
 export type Finish = 'done' | 'tried';
 export type Plan = Pick<Task, 'date' | 'startTime'>;
+
+/** The parts of a task that a person writes. */
+export const taskFieldsSchema = taskSchema.pick({
+  title: true,
+  notes: true,
+  date: true,
+  startTime: true,
+  durationMin: true,
+  effort: true,
+  parentId: true,
+  reminderOn: true,
+});
+
+export type TaskFields = z.infer<typeof taskFieldsSchema>;

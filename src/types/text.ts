@@ -16,7 +16,8 @@ function textUpTo(limit: number) {
     );
 }
 
-export const titleSchema = textUpTo(TITLE_LIMIT).refine(
+export const titleOrBlankSchema = textUpTo(TITLE_LIMIT);
+export const titleSchema = titleOrBlankSchema.refine(
   (title) => title !== '',
   t('form.titleNeeded'),
 );

@@ -43,10 +43,15 @@ export function createFormats({ locale, uses24HourClock }: Region, today: Day) {
     return value.slice(0, 4) === today.slice(0, 4) ? thisYear(value) : otherYear(value);
   }
 
+  function dayInSentence(value: Day): string {
+    return value === today || value === tomorrow ? day(value).toLowerCase() : day(value);
+  }
+
   return {
     time,
     /** Today, Tomorrow or Fri 8 Jan */
     day,
+    dayInSentence,
     /** Tomorrow · 15:00 */
     plan: ({ date, startTime }: Plan) =>
       joinDetails(date && day(date), startTime && time(startTime)),

@@ -31,3 +31,14 @@ export function isStillAhead({ date, startTime }: Plan, now: WallClock): boolean
   if (date === null || startTime === null) return false;
   return date === now.date ? startTime > now.time : date > now.date;
 }
+
+/** The evening runs from 18:00 until the day turns. */
+export function partOfDay({ date, time, today }: Moment): 'morning' | 'afternoon' | 'evening' {
+  if (time >= '18:00' || date !== today) return 'evening';
+  return time < '12:00' ? 'morning' : 'afternoon';
+}
+
+/** A form can stay open while the day turns. The day that it had as Today is then today. */
+export function notBefore(today: Day, date: Day | null): Day | null {
+  return date !== null && date < today ? today : date;
+}

@@ -109,13 +109,18 @@ export const createTables = `
     appliedAt INTEGER NOT NULL
   ) STRICT;
 
-  -- Device reminders whose task is gone wait here until they have been removed from the phone.
+  -- Device reminders that no task links to any more wait here to be removed from the phone.
   CREATE TABLE orphanedReminders (
     id TEXT PRIMARY KEY
   ) STRICT;
   CREATE TRIGGER tasks_orphan_reminder AFTER DELETE ON tasks
   WHEN old.externalReminderId IS NOT NULL
   BEGIN
-    INSERT OR IGNORE INTO orphanedReminders (id) VALUES (old.externalReminderId);
+    INSERT INTO orphanedReminders (id) VALUES (old.externalReminderId) ON CONFLICT DO NOTHING;
+  END;
+  CREATE TRIGGER tasks_unlink_reminder AFTER UPDATE OF externalReminderId ON tasks
+  WHEN old.externalReminderId IS NOT NULL AND new.externalReminderId IS NOT old.externalReminderId
+  BEGIN
+    INSERT INTO orphanedReminders (id) VALUES (old.externalReminderId) ON CONFLICT DO NOTHING;
   END;
 `;

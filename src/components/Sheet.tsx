@@ -1,0 +1,116 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { metrics } from '../theme';
+import { themedStyles, useAppearance } from './appearance';
+import { column, useBottomClearance } from './column';
+import { NoticeBar } from './NoticeBar';
+import { RoundButton } from './RoundButton';
+import { Text } from './Text';
+import { useClose } from './useClose';
+
+const RISE = 120;
+const PULL_TO_CLOSE = 80;
+
+type Props = { title: string; above?: string; footer?: ReactNode; children: ReactNode };
+
+/** The frame of a screen that rises over another. It is a route, so Android's back closes it. */
+export function Sheet({ title, above, footer, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const close = useClose();
+  const { top } = useSafeAreaInsets();
+  const clearance = useBottomClearance();
+  const { reducedMotion } = useAppearance();
+
+  const drop = useSharedValue(reducedMotion ? 0 : RISE);
+  const dropStyle = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  useEffect(
+    () => drop.set(withTiming(0, { duration: 240, easing: Easing.out(Easing.cubic) })),
+    [drop],
+  );
+
+  const pull = Gesture.Pan()
+    .activeOffsetY(10)
+    .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > PULL_TO_CLOSE) scheduleOnRN(close);
+      drop.set(reducedMotion ? 0 : withTiming(0));
+    });
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={close}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        aria-modal
+        onAccessibilityEscape={close}
+        style={[styles.room, { paddingTop: top + metrics.gap }]}
+      >
+        <NoticeBar />
+        <Animated.View style={[styles.panel, { paddingBottom: clearance }, dropStyle]}>
+          <GestureDetector gesture={pull}>
+            <View style={styles.header}>
+              <View style={styles.words}>
+                {above ? <Text variant="detail">{above}</Text> : null}
+                <Text variant="heading" numberOfLines={3}>
+                  {title}
+                </Text>
+              </View>
+              <RoundButton icon="close" label={t('common.close')} onPress={close} />
+            </View>
+          </GestureDetector>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  scrim: { backgroundColor: colours.scrim, flex: 1, overflow: 'hidden' },
+  room: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: {
+    ...column,
+    backgroundColor: colours.page,
+    borderColor: colours.edge,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    flexShrink: 1,
+    paddingHorizontal: 0,
+  },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: metrics.gap,
+    padding: metrics.margin,
+    paddingBottom: metrics.gap,
+  },
+  words: { flex: 1 },
+  body: { gap: metrics.gap, paddingHorizontal: metrics.margin },
+  footer: { gap: 4, paddingHorizontal: metrics.margin, paddingTop: metrics.gap },
+}));
