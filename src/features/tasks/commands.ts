@@ -2,10 +2,12 @@ import { t } from '../../i18n';
 import { selectFormats } from '../../store/selectors';
 import type { State } from '../../store/store';
 import type { Finish, Plan, Task } from '../../types/task';
+import { brokenDown } from './breakDown';
 import { changeTasks, type TaskCommand } from './changeTasks';
 import { added, type NewTask } from './create';
 import { edited, type TaskEdits } from './edit';
 import { finished, reopened } from './finish';
+import { madeGentle, type GentleVersion } from './gentle';
 import { movedToTop, planned, SOMEDAY } from './plan';
 import { deleted, letGo } from './remove';
 
@@ -56,6 +58,18 @@ export function finishTask({ id, title }: Task, status: Finish): TaskCommand {
 
 export function reopenTask({ id, title }: Task): TaskCommand {
   return changeTasks((input) => reopened(input, id), t('tasks.reopened', { title }));
+}
+
+export function makeGentle({ id }: Task, version: GentleVersion): TaskCommand {
+  return changeTasks(
+    (input) => madeGentle(input, id, version),
+    t('tasks.madeGentle', { title: version.title }),
+  );
+}
+
+export function breakDown({ id, title }: Task, stepTitles: string[]): TaskCommand {
+  const message = t('tasks.brokenDown', { title, count: stepTitles.length });
+  return changeTasks((input) => brokenDown(input, id, stepTitles), message);
 }
 
 export function deleteTask({ id, title }: Task): TaskCommand {

@@ -1,14 +1,9 @@
-import { DURATION, type Task } from '../../types/task';
+import { DURATION, type Task, type TaskFields } from '../../types/task';
 import type { Instant } from '../../types/time';
+import { notBefore } from '../../utils/plannerDay';
 import { canBeParentOf, UNFINISHED } from './family';
 import { landingIndex } from './plan';
 import type { TaskChange, TaskInput } from './taskIndex';
-
-/** The parts of a task that a person writes. */
-export type TaskFields = Pick<
-  Task,
-  'title' | 'notes' | 'date' | 'startTime' | 'durationMin' | 'effort' | 'parentId' | 'reminderOn'
->;
 
 export type NewTask = Pick<TaskFields, 'title'> & Partial<TaskFields>;
 
@@ -54,7 +49,11 @@ export function asStepOf(parent: Task | undefined, task: Task): Task {
 
 export function added({ tasks, now, newId }: TaskInput, newTasks: NewTask[]): TaskChange {
   const save = newTasks.map((fields, offset) => {
-    const task = { ...blankTask(newId(), now.instant), ...fields };
+    const task = {
+      ...blankTask(newId(), now.instant),
+      ...fields,
+      date: notBefore(now.today, fields.date ?? null),
+    };
     const sortIndex = landingIndex(tasks, task.date, newTasks.length) + offset;
     const parent = tasks.get(task.parentId);
     return asStepOf(parent && canBeParentOf(parent, task.id) ? parent : undefined, {

@@ -1,12 +1,12 @@
-import type { Task } from '../../types/task';
-import { asStepOf, type TaskFields } from './create';
+import type { Plan, Task, TaskFields } from '../../types/task';
+import { asStepOf } from './create';
 import { canBeParentOf } from './family';
 import { planned } from './plan';
 import type { TaskChange, TaskIndex, TaskInput } from './taskIndex';
 
 /** Only what was changed, so that an edit cannot put back what a rollover took meanwhile. */
 export type TaskEdits = Partial<Omit<TaskFields, 'date' | 'startTime'>> & {
-  plan?: Pick<TaskFields, 'date' | 'startTime'>;
+  plan?: Plan;
 };
 
 function withParent(tasks: TaskIndex, task: Task, parentId: string | null): Task {

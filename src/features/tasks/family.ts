@@ -15,6 +15,10 @@ export function followersOf(tasks: TaskIndex, parent: Task): Task[] {
   return tasks.stepsOf(parent.id).filter((step) => isOpen(step) && followsParent(tasks, step));
 }
 
+export function stepsListedUnder(tasks: TaskIndex, parent: Task): Task[] {
+  return tasks.stepsOf(parent.id).filter((step) => !isOpen(step) || followsParent(tasks, step));
+}
+
 export function canBeParentOf(candidate: Task, taskId: string | undefined): boolean {
   return isOpen(candidate) && candidate.parentId === null && candidate.id !== taskId;
 }

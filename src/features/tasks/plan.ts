@@ -1,4 +1,5 @@
 import type { Plan, Task } from '../../types/task';
+import { notBefore } from '../../utils/plannerDay';
 import { followersOf } from './family';
 import {
   bottomIndex,
@@ -12,7 +13,10 @@ import {
 export const SOMEDAY: Plan = { date: null, startTime: null };
 
 /** Taking the time that it had before a rollover brings a task's reminder back. */
-export function reminderAt(task: Task, startTime: Plan['startTime']): boolean {
+export function reminderAt(
+  task: Pick<Task, 'startTime' | 'reminderOn' | 'lastStartTime' | 'lastReminderOn'>,
+  startTime: Plan['startTime'],
+): boolean {
   if (startTime === null) return false;
   const takesOldTime = task.startTime === null && startTime === task.lastStartTime;
   return takesOldTime ? task.lastReminderOn : task.reminderOn;
@@ -39,7 +43,8 @@ function keepsPlace(tasks: TaskIndex, task: Task, date: Plan['date']): boolean {
   return parent?.date === null && !parent.returned;
 }
 
-export function planned({ tasks }: TaskInput, ids: string[], plan: Plan): TaskChange {
+export function planned({ tasks, now }: TaskInput, ids: string[], chosen: Plan): TaskChange {
+  const plan = { ...chosen, date: notBefore(now.today, chosen.date) };
   const moving = openAmong(tasks, ids);
   const landing = landingIndex(tasks, plan.date, moving.length);
   const moved = moving.map((task, offset) => ({
