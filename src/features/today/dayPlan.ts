@@ -29,8 +29,7 @@ export function dayPlan(tasks: TaskIndex, day: Day, dayStartHour: number): DayPl
     task !== undefined && (isOpen(task) ? isPlanned(task) : task.finishedOn === day);
   const isTimed = (task: Task) => task.startTime !== null && isPlanned(task);
   const isUnderParent = (task: Task) =>
-    belongs(tasks.get(task.parentId)) &&
-    (isOpen(task) ? followsParent(tasks, task) : !isTimed(task));
+    belongs(tasks.get(task.parentId)) && (!isOpen(task) || followsParent(tasks, task));
 
   const rows = tasks.all.filter((task) => belongs(task) && !isUnderParent(task));
   return {

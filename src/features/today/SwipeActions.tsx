@@ -1,0 +1,77 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { ReduceMotion } from 'react-native-reanimated';
+import { themedStyles, useAppearance } from '../../components/appearance';
+import { Icon } from '../../components/Icon';
+import { pickStyles } from '../../components/pickStyles';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import type { Task } from '../../types/task';
+import { isOpen } from '../tasks/taskIndex';
+import { useTaskActions, type TaskActionName } from '../tasks/useTaskActions';
+
+const OFFERED: TaskActionName[] = ['tried', 'gentle', 'breakDown', 'addSteps', 'toBasket'];
+const NO_SLIDE = { reduceMotion: ReduceMotion.Always };
+
+function Buttons({ task, onChosen }: { task: Task; onChosen: () => void }) {
+  const styles = useStyles();
+  const actions = useTaskActions(task, onChosen).filter(({ name }) => OFFERED.includes(name));
+  return actions.map(({ name, icon, label, run }) => {
+    const colour = name === 'tried' ? 'warm' : 'accent';
+    return (
+      <Tappable key={name} label={label} onPress={run} style={pickStyles(styles, 'button', colour)}>
+        <Icon name={icon} colour={colour} />
+        <Text
+          variant="tag"
+          colour={colour}
+          centred
+          maxFontSizeMultiplier={1.2}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </Tappable>
+    );
+  });
+}
+
+type Props = { task: Task; children: ReactNode };
+
+/** Swiping a row to the left shows the tools for a task that is too hard. */
+export function SwipeActions({ task, children }: Props) {
+  const styles = useStyles();
+  const { reducedMotion } = useAppearance();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // Until then the buttons are not drawn, so a screen reader does not meet them behind each row.
+  const [revealed, setRevealed] = useState(false);
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      enabled={isOpen(task)}
+      overshootRight={false}
+      rightThreshold={48}
+      animationOptions={reducedMotion ? NO_SLIDE : undefined}
+      onSwipeableOpenStartDrag={() => setRevealed(true)}
+      onSwipeableClose={() => setRevealed(false)}
+      childrenContainerStyle={styles.row}
+      renderRightActions={() => (
+        <View style={styles.tray}>
+          {revealed && <Buttons task={task} onChosen={() => swipeable.current?.close()} />}
+        </View>
+      )}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  row: { backgroundColor: colours.card },
+  tray: { backgroundColor: colours.card, flexDirection: 'row', gap: 1, width: 240 },
+  button: { alignItems: 'center', flex: 1, gap: 2, paddingHorizontal: 4 },
+  accent: { backgroundColor: colours.wash },
+  warm: { backgroundColor: colours.warmWash },
+  label: { fontSize: 11, lineHeight: 13 },
+}));
