@@ -2,7 +2,12 @@ import { createContext, use, type ComponentType } from 'react';
 import type { Sql } from '../db/sql';
 import type { Time } from '../types/time';
 import type { ClockService } from './clock';
+import type { FilesService } from './files';
+import type { GlanceService } from './glance/glance';
 import type { HapticsService } from './haptics';
+import type { NotificationsService } from './notifications';
+import type { RemindersService } from './reminders';
+import type { SpeechService } from './speech';
 
 /** The picker is open for as long as it is mounted. */
 export type TimePickerProps = {
@@ -16,7 +21,14 @@ export type Services = {
   openDatabase: () => Promise<Sql>;
   newId: () => string;
   clock: ClockService;
+  files: FilesService;
+  glance: GlanceService;
   haptics: HapticsService;
+  notifications: NotificationsService;
+  /** Only iOS has a reminders app. */
+  reminders: RemindersService | null;
+  speech: SpeechService;
+  isScreenReaderOn: () => Promise<boolean>;
   TimePicker: ComponentType<TimePickerProps>;
 };
 

@@ -1,0 +1,41 @@
+import './src/i18n';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { AppearanceProvider } from './src/components/AppearanceProvider';
+import { NoticeProvider } from './src/components/notices';
+import { listeners } from './src/features/listeners';
+import { CrashBoundary } from './src/features/startup/CrashBoundary';
+import { Startup } from './src/features/startup/Startup';
+import { Screens } from './src/navigation/Screens';
+import { ServicesContext, type Services } from './src/services/services';
+import { createStore } from './src/store/store';
+
+type Props = { services: Services };
+
+export function App({ services }: Props) {
+  const [store] = useState(() => createStore(services, listeners));
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <AppearanceProvider>
+                <CrashBoundary>
+                  <Startup>
+                    <NoticeProvider>
+                      <Screens />
+                    </NoticeProvider>
+                  </Startup>
+                </CrashBoundary>
+              </AppearanceProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

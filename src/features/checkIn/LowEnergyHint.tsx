@@ -1,0 +1,3 @@
+export function LowEnergyHint() {
+  return null;
+}

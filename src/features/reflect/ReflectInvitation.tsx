@@ -1,0 +1,3 @@
+export function ReflectInvitation() {
+  return null;
+}

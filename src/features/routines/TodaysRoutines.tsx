@@ -1,0 +1,3 @@
+export function TodaysRoutines() {
+  return null;
+}

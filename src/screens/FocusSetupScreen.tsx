@@ -1,0 +1,3 @@
+export function FocusSetupScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RambleScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReflectScreen() {
+  return null;
+}
