@@ -1,0 +1,67 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { Mutex } from 'async-mutex';
+import { clearLink, forgetOrphan, readLinkedTaskIds, readOrphanIds } from '../../db/reminderLinks';
+import type { RemindersService } from '../../services/reminders';
+import { cameToFront, committed, loaded } from '../../store/events';
+import type { Listener, Thunk } from '../../store/store';
+import type { Task } from '../../types/task';
+import { hasReminder } from '../alerts/hasReminder';
+import { selectTask } from '../tasks/selectors';
+import { stopSyncIfBlocked } from './commands';
+import { syncTask } from './syncTask';
+
+const ignore = () => undefined;
+
+/** A task that was finished while Reminders was out of reach may have left the store since. */
+function unlinkOldTasks(): Thunk {
+  return (_, getState, { db }) =>
+    db.queue(async (sql) => {
+      for (const id of await readLinkedTaskIds(sql)) {
+        if (!selectTask(getState(), id)) await clearLink(sql, id);
+      }
+    });
+}
+
+function removeOrphans(reminders: RemindersService): Thunk {
+  return async (_dispatch, _getState, { db }) => {
+    async function remove(id: string): Promise<void> {
+      await reminders.remove(id);
+      await db.queue((sql) => forgetOrphan(sql, id));
+    }
+    for (const id of await db.queue(readOrphanIds)) await remove(id).catch(ignore);
+  };
+}
+
+function syncTasks(reminders: RemindersService, tasks: Task[]): Thunk {
+  return async (dispatch, getState) => {
+    const { remindersSync } = getState().settings;
+    const concerned = tasks.filter(
+      (task) => task.externalReminderId !== null || (remindersSync && hasReminder(task)),
+    );
+    if (remindersSync && concerned.length > 0) await dispatch(stopSyncIfBlocked(reminders));
+    for (const { id } of concerned) await dispatch(syncTask(reminders, id)).catch(ignore);
+    await dispatch(unlinkOldTasks());
+    await dispatch(removeOrphans(reminders));
+  };
+}
+
+/** Keeps tasks and device reminders in line. What fails is tried again on the next foreground. */
+export const syncReminders: Listener = (startListening) => {
+  const turns = new Mutex();
+
+  startListening({
+    matcher: isAnyOf(loaded, committed, cameToFront),
+    effect: async (action, { dispatch, getState, extra: { reminders } }) => {
+      if (!reminders) return;
+      // A save concerns only the tasks in it. A change of settings may concern them all.
+      const isSave = committed.match(action) && !action.payload.settings;
+      if (isSave && !action.payload.tasks) return;
+      await turns
+        .runExclusive(() => {
+          const tasks = isSave ? (action.payload.tasks?.save ?? []) : getState().tasks;
+          return dispatch(syncTasks(reminders, tasks));
+        })
+        .catch(ignore);
+    },
+  });
+};
