@@ -28,6 +28,7 @@ export type NotificationsService = {
   cancel(id: string): Promise<void>;
   /** Reports taps, starting with any that opened the app, until the result is called. */
   onTap(listener: TapListener): () => void;
+  /** Soak's page in the phone's settings. On iOS it holds every permission. */
   openSettings(): Promise<void>;
   openExactAlarmSettings(): Promise<void>;
 };
