@@ -1,1 +1,21 @@
-export const checkIn = {} as const;
+export const checkIn = {
+  title: 'How are you arriving today?',
+  intro: 'Any answer is a fine place to start.',
+  mood: 'Mood',
+  moods: { '1': 'Rough', '2': 'Low', '3': 'Okay', '4': 'Good', '5': 'Bright' },
+  energy: 'Energy',
+  energies: {
+    '1': 'Nearly empty',
+    '2': 'Running low',
+    '3': 'Ticking along',
+    '4': 'Well charged',
+    '5': 'Full of beans',
+  },
+  outOfFive: '{{level}} of 5',
+  lowEnergy: 'Choosing at most 3 tasks is plenty today.',
+  note: 'Note',
+  noteHint: 'Anything on your mind? (optional)',
+  start: 'Start my day',
+  open: 'Check in',
+  change: 'Feeling {{mood}}. Change your check-in',
+} as const;
