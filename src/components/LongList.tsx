@@ -1,22 +1,28 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { metrics } from '../theme';
 import { useBottomClearance } from './column';
+import { ROOM_FOR_NOTICE } from './NoticeBar';
 
 // With this on, a task that is added at the top would be scrolled out of sight.
 const STAY_AT_OFFSET = { disabled: true };
-const ROOM_FOR_NOTICE = 64;
 
 type Line = { key: string; kind: string };
 
 const keyOf = (line: Line) => line.key;
 const kindOf = (line: Line) => line.kind;
 
+type Props<T> = FlashListProps<T> & {
+  /** When this changes, the list starts from its top again. */
+  topKey?: unknown;
+};
+
 /** The virtualised body of a `Page`, which scrolls clear of the tab bar and the notice bar. */
-export function LongList<T extends Line>(props: FlashListProps<T>) {
+export function LongList<T extends Line>({ topKey, ...props }: Props<T>) {
   const list = useRef<FlashListRef<T>>(null);
   useScrollToTop(list);
+  useEffect(() => list.current?.scrollToTop(), [topKey]);
   const paddingBottom = useBottomClearance() + ROOM_FOR_NOTICE;
   return (
     <FlashList

@@ -11,6 +11,9 @@ import { useNotice, useNotify } from './notices';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
+/** What a screen leaves free at its end, so that a notice never covers its last control. */
+export const ROOM_FOR_NOTICE = 80;
+
 const SHOWN_MS = 8000;
 
 type Props = { style?: StyleProp<ViewStyle> };

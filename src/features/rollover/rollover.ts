@@ -15,6 +15,11 @@ function cameBackEarly(task: Task, today: Day): boolean {
   return task.returned && task.lastDate !== null && task.lastDate >= today && isOpen(task);
 }
 
+/** From its third return a task may be too big, unless it has been made smaller already. */
+export function keepsComingBack(task: Task): boolean {
+  return task.returned && task.returnCount >= 3 && !task.isContainer && task.gentleFrom === null;
+}
+
 /** The latest day first, and each day in the order that it had. */
 export function byReturnOrder(a: Task, b: Task): number {
   return compareText(b.date ?? '', a.date ?? '') || byTimeOfDay(a, b);

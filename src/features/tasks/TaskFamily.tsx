@@ -1,5 +1,5 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -24,11 +24,13 @@ const StepRow = memo(function StepRow({ step }: { step: Task }) {
 type Props = Pick<TaskRowProps, 'task' | 'highlight' | 'trailing'> & {
   /** Comes first on the second line. */
   when?: string;
+  /** Drawn between the task and its steps. */
+  footnote?: ReactNode;
   startsUnfolded?: boolean;
 };
 
 /** A row of a list: one task, and under a parent its steps. */
-export function TaskFamily({ task, when, startsUnfolded = false, ...row }: Props) {
+export function TaskFamily({ task, when, footnote, startsUnfolded = false, ...row }: Props) {
   const { t } = useTranslation();
   const steps = useAppSelector((state) => stepsListedUnder(selectTasks(state), task), shallowEqual);
   const parentTitle = useAppSelector((state) => selectTask(state, task.parentId)?.title);
@@ -53,6 +55,7 @@ export function TaskFamily({ task, when, startsUnfolded = false, ...row }: Props
         leading={foldButton}
         {...row}
       />
+      {footnote}
       {unfolded && steps.map((step) => <StepRow key={step.id} step={step} />)}
     </View>
   );

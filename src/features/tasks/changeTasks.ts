@@ -28,6 +28,8 @@ export function rollOver(): Thunk {
 /** Commits a task rule and tells what it changed. */
 function revise(rule: TaskRule): Thunk<Revision[]> {
   return async (dispatch) => {
+    // A rollover that could not be saved goes first, so that rules meet only returned tasks.
+    await dispatch(rollOver());
     let revisions: Revision[] = [];
     await dispatch(
       commit((input) => {

@@ -1,5 +1,5 @@
 import { t } from '../../i18n';
-import { selectFormats } from '../../store/selectors';
+import { selectFormats, selectToday } from '../../store/selectors';
 import type { State } from '../../store/store';
 import type { Finish, Plan, Task } from '../../types/task';
 import { brokenDown } from './breakDown';
@@ -41,6 +41,11 @@ export function planTasks(tasks: Task[], plan: Plan): TaskCommand {
     const message = t('tasks.moved', { ...naming(tasks), place: placeOf(getState(), plan) });
     return dispatch(changeTasks((input) => planned(input, idsOf(tasks), plan), message));
   };
+}
+
+export function moveToToday(tasks: Task[]): TaskCommand {
+  return (dispatch, getState) =>
+    dispatch(planTasks(tasks, { date: selectToday(getState()), startTime: null }));
 }
 
 export function moveToTop({ id, title }: Task): TaskCommand {

@@ -18,7 +18,7 @@ const PLAIN_FORMS: Record<string, string> = {
 const MARKED = new RegExp(`[\\u0300-\\u036f${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 
 /** Text without case or accents. */
-export function fold(text: string): string {
+function fold(text: string): string {
   return text
     .normalize('NFD')
     .toLowerCase()
@@ -28,7 +28,7 @@ export function fold(text: string): string {
 // A changed task is a new object, so each version of a task is folded once.
 const foldedTexts = new WeakMap<Task, string>();
 
-export function searchableText(task: Task): string {
+function searchableText(task: Task): string {
   let text = foldedTexts.get(task);
   if (text === undefined) {
     text = fold(`${task.title} ${task.notes} ${task.gentleFrom ?? ''}`);
@@ -42,7 +42,7 @@ export function searchWords(query: string): string[] {
 }
 
 /** Whether every word is somewhere in the task or its steps, in any order. */
-export function matches(words: string[], task: Task, steps: Task[]): boolean {
+export function matches(words: string[], task: Task, steps: Task[] = []): boolean {
   const text = searchableText(task);
   return words.every(
     (word) => text.includes(word) || steps.some((step) => searchableText(step).includes(word)),

@@ -6,7 +6,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import type { Command } from '../../store/store';
 import type { Task } from '../../types/task';
-import { finishTask, moveToTop, planTasks, reopenTask } from './commands';
+import { finishTask, moveToToday, moveToTop, planTasks, reopenTask } from './commands';
 import { canReopen } from './finish';
 import { SOMEDAY } from './plan';
 import { isOpen } from './taskIndex';
@@ -65,8 +65,7 @@ export function useTaskActions(task: Task, leave?: () => void): TaskAction[] {
     ? [
         running('done', () => finishTask(task, 'done')),
         running('tried', () => finishTask(task, 'tried')),
-        task.date !== today &&
-          running('today', () => planTasks([task], { date: today, startTime: null })),
+        task.date !== today && running('today', () => moveToToday([task])),
         leaving('plan', () => navigation.navigate('Plan', { taskIds: [taskId] })),
         leaving('gentle', () => navigation.navigate('MakeGentle', { taskId })),
         split,

@@ -2,11 +2,8 @@ import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ReduceMotion } from 'react-native-reanimated';
+import { ActionTile } from '../../components/ActionTile';
 import { themedStyles, useAppearance } from '../../components/appearance';
-import { Icon } from '../../components/Icon';
-import { pickStyles } from '../../components/pickStyles';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
 import type { Task } from '../../types/task';
 import { isOpen } from '../tasks/taskIndex';
 import { useTaskActions, type TaskActionName } from '../tasks/useTaskActions';
@@ -15,25 +12,17 @@ const OFFERED: TaskActionName[] = ['tried', 'gentle', 'breakDown', 'addSteps', '
 const NO_SLIDE = { reduceMotion: ReduceMotion.Always };
 
 function Buttons({ task, onChosen }: { task: Task; onChosen: () => void }) {
-  const styles = useStyles();
-  const actions = useTaskActions(task, onChosen).filter(({ name }) => OFFERED.includes(name));
-  return actions.map(({ name, icon, label, run }) => {
-    const colour = name === 'tried' ? 'warm' : 'accent';
-    return (
-      <Tappable key={name} label={label} onPress={run} style={pickStyles(styles, 'button', colour)}>
-        <Icon name={icon} colour={colour} />
-        <Text
-          variant="tag"
-          colour={colour}
-          centred
-          maxFontSizeMultiplier={1.2}
-          style={styles.label}
-        >
-          {label}
-        </Text>
-      </Tappable>
-    );
-  });
+  return useTaskActions(task, onChosen)
+    .filter(({ name }) => OFFERED.includes(name))
+    .map(({ name, icon, label, run }) => (
+      <ActionTile
+        key={name}
+        icon={icon}
+        label={label}
+        tone={name === 'tried' ? 'warm' : 'accent'}
+        onPress={run}
+      />
+    ));
 }
 
 type Props = { task: Task; children: ReactNode };
@@ -70,8 +59,4 @@ export function SwipeActions({ task, children }: Props) {
 const useStyles = themedStyles((colours) => ({
   row: { backgroundColor: colours.card },
   tray: { backgroundColor: colours.card, flexDirection: 'row', gap: 1, width: 240 },
-  button: { alignItems: 'center', flex: 1, gap: 2, paddingHorizontal: 4 },
-  accent: { backgroundColor: colours.wash },
-  warm: { backgroundColor: colours.warmWash },
-  label: { fontSize: 11, lineHeight: 13 },
 }));

@@ -19,6 +19,10 @@ export function byTimeOfDay(a: Task, b: Task): number {
   );
 }
 
+export function byDayAndTime(a: Task, b: Task): number {
+  return compareText(a.date ?? '', b.date ?? '') || byTimeOfDay(a, b);
+}
+
 /** What is planned for the day and its night, and whatever else was finished on it. */
 export function dayPlan(tasks: TaskIndex, day: Day, dayStartHour: number): DayPlan {
   const nextDay = shiftDay(day, 1);
@@ -33,9 +37,7 @@ export function dayPlan(tasks: TaskIndex, day: Day, dayStartHour: number): DayPl
 
   const rows = tasks.all.filter((task) => belongs(task) && !isUnderParent(task));
   return {
-    timed: rows
-      .filter(isTimed)
-      .sort((a, b) => compareText(a.date ?? '', b.date ?? '') || byTimeOfDay(a, b)),
+    timed: rows.filter(isTimed).sort(byDayAndTime),
     anyTime: rows.filter((task) => !isTimed(task)),
   };
 }

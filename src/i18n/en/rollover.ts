@@ -1,1 +1,20 @@
-export const rollover = {} as const;
+export const rollover = {
+  noteTitle: 'A few things came back',
+  noteBody: "They're safe in your basket.",
+  dismiss: 'Hide this for today',
+  bringBack: 'Bring them back',
+  broughtBack: 'Your last plan is back on Today.',
+  sortThrough: 'Sort through',
+  sort: {
+    title: 'One at a time',
+    sameTime: 'Same time today, {{time}}',
+    anotherDay: 'Another day',
+    didAlready: 'I did this already',
+    doneAlready: "“{{title}}” is done. Its yuzu is in that day's bath.",
+    skipped: '“{{title}}” stays in your basket.',
+    restToSomeday: 'Move the rest to Someday',
+    endTitle: 'Everything has a place',
+    endBody: 'Deciding is work too, and you just did it. The rest can wait.',
+    toToday: 'Go to Today',
+  },
+} as const;

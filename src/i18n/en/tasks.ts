@@ -1,5 +1,5 @@
 export const tasks = {
-  yourBasket: 'your basket',
+  yourBasket: 'Someday, in your basket',
   added: 'Added “{{title}}” to {{place}}.',
   saved: 'Saved “{{title}}”.',
   moved_one: 'Moved “{{title}}” to {{place}}.',

@@ -6,4 +6,11 @@ export const today = {
   parts: { timed: 'Planned', anyTime: 'Today, any time' },
   startsIn: 'in {{length}}',
   nothingPlanned: "Nothing planned. That's allowed.",
+  lighten: {
+    title: 'Lighten today',
+    question: 'What would you like to keep?',
+    reassurance: 'The others wait in your basket, with no deadline.',
+    sendAll: 'Send them all to the basket',
+    sendRest: 'Send the rest to the basket',
+  },
 } as const;

@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipRow } from '../../components/Chip';
+import { Row } from '../../components/Row';
+import { StatusMark } from '../../components/StatusMark';
+import { useRun } from '../../components/useRun';
+import type { Task } from '../../types/task';
+import { freshCopyOf } from './anotherGo';
+import { callItEnough, haveAnotherGo } from './commands';
+
+type Props = { task: Task };
+
+export const OfferRow = memo(function OfferRow({ task }: Props) {
+  const { t } = useTranslation();
+  const run = useRun();
+  const { title } = freshCopyOf(task);
+  return (
+    <View>
+      <Row
+        title={title}
+        detail={t(task.status === 'tried' ? 'basket.offers.tried' : 'basket.offers.gentle')}
+        leading={<StatusMark status={task.status} />}
+      />
+      <View style={styles.answers}>
+        <ChipRow>
+          <Chip
+            icon="rotateCcw"
+            label={t('basket.offers.yes')}
+            spokenLabel={t('basket.offers.yesTo', { title })}
+            onPress={() => run(haveAnotherGo(task))}
+          />
+          <Chip
+            label={t('basket.offers.no')}
+            spokenLabel={t('basket.offers.noTo', { title })}
+            onPress={() => run(callItEnough(task))}
+          />
+        </ChipRow>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  answers: { paddingBottom: 12, paddingLeft: 54, paddingRight: 12 },
+});
