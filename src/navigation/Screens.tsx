@@ -9,8 +9,11 @@ import { CheckInScreen } from '../screens/CheckInScreen';
 import { FocusScreen } from '../screens/FocusScreen';
 import { FocusSetupScreen } from '../screens/FocusSetupScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
+import { LightenSheet } from '../screens/LightenSheet';
 import { MakeGentleSheet } from '../screens/MakeGentleSheet';
+import { MakeSmallerSheet } from '../screens/MakeSmallerSheet';
 import { NewTaskScreen } from '../screens/NewTaskScreen';
+import { PickForMeSheet } from '../screens/PickForMeSheet';
 import { PlanSheet } from '../screens/PlanSheet';
 import { QuickAddSheet } from '../screens/QuickAddSheet';
 import { RambleScreen } from '../screens/RambleScreen';
@@ -18,6 +21,7 @@ import { ReflectScreen } from '../screens/ReflectScreen';
 import { RoutineEditorScreen } from '../screens/RoutineEditorScreen';
 import { RoutinesScreen } from '../screens/RoutinesScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { SortThroughScreen } from '../screens/SortThroughScreen';
 import { TaskEditorScreen } from '../screens/TaskEditorScreen';
 import { TaskMenuSheet } from '../screens/TaskMenuSheet';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
@@ -71,12 +75,16 @@ export function Screens() {
               <Stack.Screen name="Ramble" component={RambleScreen} />
               <Stack.Screen name="FocusSetup" component={FocusSetupScreen} />
               <Stack.Screen name="Focus" component={FocusScreen} />
+              <Stack.Screen name="SortThrough" component={SortThroughScreen} />
               <Stack.Screen name="Reflect" component={ReflectScreen} />
             </Stack.Group>
             <Stack.Group screenOptions={SHEET}>
               <Stack.Screen name="QuickAdd" component={QuickAddSheet} />
               <Stack.Screen name="TaskMenu" component={TaskMenuSheet} />
               <Stack.Screen name="Plan" component={PlanSheet} />
+              <Stack.Screen name="PickForMe" component={PickForMeSheet} />
+              <Stack.Screen name="Lighten" component={LightenSheet} />
+              <Stack.Screen name="MakeSmaller" component={MakeSmallerSheet} />
               <Stack.Screen name="MakeGentle" component={MakeGentleSheet} />
               <Stack.Screen name="BreakDown" component={BreakDownSheet} />
             </Stack.Group>

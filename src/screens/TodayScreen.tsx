@@ -2,7 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { Page } from '../components/Page';
 import { LowEnergyHint } from '../features/checkIn/LowEnergyHint';
 import { ReflectInvitation } from '../features/reflect/ReflectInvitation';
+import { ReturnNote } from '../features/rollover/ReturnNote';
 import { TodaysRoutines } from '../features/routines/TodaysRoutines';
+import { LightenButton } from '../features/today/LightenButton';
 import { NothingPlanned } from '../features/today/NothingPlanned';
 import { Shortcuts } from '../features/today/Shortcuts';
 import { TodayHeader } from '../features/today/TodayHeader';
@@ -19,6 +21,7 @@ export function TodayScreen() {
             <TodaysBath />
             <Shortcuts />
             <LowEnergyHint />
+            <ReturnNote />
             <ReflectInvitation />
           </View>
         }
@@ -26,6 +29,7 @@ export function TodayScreen() {
         below={
           <View style={styles.below}>
             <TodaysRoutines />
+            <LightenButton />
           </View>
         }
       />

@@ -14,6 +14,10 @@ export const selectTodaysPlan = createSelector(
   dayPlan,
 );
 
+export const selectOpenToday = createSelector([selectTodaysPlan], ({ timed, anyTime }) =>
+  [...timed, ...anyTime].filter(isOpen),
+);
+
 function minutesUntil({ date, startTime }: Task, now: Moment): number {
   const start = instantAt({ date: date ?? now.date, time: startTime ?? now.time }, now.timeZone);
   return Math.ceil((start - now.instant) / MINUTE_MS);
