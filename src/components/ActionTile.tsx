@@ -10,7 +10,7 @@ type Props = { icon: IconName; label: string; tone?: 'accent' | 'warm'; onPress:
 export function ActionTile({ icon, label, tone = 'accent', onPress }: Props) {
   const styles = useStyles();
   return (
-    <Tappable label={label} onPress={() => onPress()} style={pickStyles(styles, 'tile', tone)}>
+    <Tappable label={label} onPress={onPress} style={pickStyles(styles, 'tile', tone)}>
       <Icon name={icon} colour={tone} />
       <Text variant="tag" colour={tone} centred maxFontSizeMultiplier={1.3} style={styles.label}>
         {label}

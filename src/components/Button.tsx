@@ -32,7 +32,7 @@ export function Button({ label, onPress, kind = 'plain', icon, disabled, style }
   return (
     <Tappable
       label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled}
       style={[filled && styles.ring, style]}
     >

@@ -36,7 +36,7 @@ export function Chip({
       label={spokenLabel}
       role={selected === undefined ? 'button' : choiceRole}
       aria-checked={selected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[pickStyles(styles, 'chip', { selected }), style]}
     >
       {glyph && <Icon name={glyph} size={16} />}

@@ -26,7 +26,7 @@ export function RoundButton({ label, onPress, kind = 'plain', icon, children, di
   return (
     <Tappable
       label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled}
       style={pickStyles(styles, 'round', { ring: kind === 'main', outlined: kind === 'plain' })}
     >

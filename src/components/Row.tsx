@@ -42,7 +42,7 @@ export function Row({
       label={title}
       accessibilityHint={detail}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
       {...accessibility}
     >

@@ -27,7 +27,7 @@ export function Checkbox({ status, label, onPress }: CheckboxProps) {
       role="checkbox"
       aria-checked={status !== 'open'}
       label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={useStyles().target}
     >
       <StatusMark status={status} />

@@ -29,7 +29,8 @@ export function TimeChip({ value, onChange }: Props) {
     <>
       <Chip
         icon="clock"
-        label={value ? formats.time(value) : t('time.pickTitle')}
+        label={value ? formats.time(value) : t('time.pick')}
+        spokenLabel={value ? undefined : t('time.pickTitle')}
         selected={value !== null}
         onPress={() => setPicking(true)}
       />

@@ -39,6 +39,7 @@ export const time = {
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
+  pick: 'Pick',
   pickTitle: 'Pick a time',
   set: 'Set time',
 } as const;
