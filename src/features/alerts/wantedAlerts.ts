@@ -1,16 +1,15 @@
-import { lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { t } from '../../i18n';
-import { selectFormats } from '../../store/selectors';
+import { selectDayStartHour, selectFormats, selectToday } from '../../store/selectors';
 import type { State } from '../../store/store';
 import type { Alert } from '../../types/alert';
 import type { FocusSession } from '../../types/focusSession';
-import type { Routine } from '../../types/routine';
-import type { RoutineEntry } from '../../types/routineEntry';
 import type { Day, Time, WallClock } from '../../types/time';
-import { daysFrom, firstOfWeek, MONDAY, shiftDay, weekdayOf } from '../../utils/days';
+import { daysFrom, shiftDay } from '../../utils/days';
 import { compareText } from '../../utils/lists';
 import { isSmallHours } from '../../utils/plannerDay';
 import { instantAt } from '../../utils/wallClock';
+import { isWaitingOn } from '../routines/schedule';
 import { hasReminder } from './hasReminder';
 
 /** Android holds 50 waiting alerts and iOS 64. This leaves room for the end of a focus run. */
@@ -36,28 +35,25 @@ function taskOccasions({ tasks }: State): Occasion[] {
     .map(({ id, title, date, startTime }) => ({ kind: 'task', id, title, date, time: startTime }));
 }
 
-function isWaitingOn(routine: Routine, entries: RoutineEntry[], day: Day): boolean {
-  const logged = entries.filter((entry) => entry.routineId === routine.id);
-  if (!routine.active || routine.deletedAt !== null) return false;
-  if (logged.some((entry) => entry.date === day)) return false;
-  if (routine.scheduleType === 'daily') return true;
-  if (routine.scheduleType === 'weekdays') return routine.weekdays.includes(weekdayOf(day));
-  const week = firstOfWeek(day, MONDAY);
-  const times = logged.filter((entry) => firstOfWeek(entry.date, MONDAY) === week).length;
-  return times < (routine.timesPerWeek ?? 0);
-}
-
-function routineOccasions({ routines, routineEntries, now }: State): Occasion[] {
-  const days = daysFrom(now.today, ROUTINE_DAYS_AHEAD);
-  return routines.flatMap((routine) => {
-    const { id, title, timeOfDay: time } = routine;
-    if (time === null) return [];
-    return days
-      .filter((day) => isWaitingOn(routine, routineEntries, day))
-      .map((day) => (isSmallHours(time, now.dayStartHour) ? shiftDay(day, 1) : day))
-      .map((date) => ({ kind: 'routine', id, title, date, time }));
-  });
-}
+const routineOccasions = createSelector(
+  [
+    (state: State) => state.routines,
+    (state: State) => state.routineEntries,
+    selectToday,
+    selectDayStartHour,
+  ],
+  (routines, entries, today, dayStartHour): Occasion[] => {
+    const days = daysFrom(today, ROUTINE_DAYS_AHEAD);
+    return routines.flatMap((routine) => {
+      const { id, title, timeOfDay: time } = routine;
+      if (time === null) return [];
+      return days
+        .filter((day) => isWaitingOn(routine, entries, day))
+        .map((day) => (isSmallHours(time, dayStartHour) ? shiftDay(day, 1) : day))
+        .map((date) => ({ kind: 'routine', id, title, date, time }));
+    });
+  },
+);
 
 function alertFor(state: State, { kind, id, title, date, time }: Occasion): Alert {
   const at = rememberedInstant(date, time, state.now.timeZone);

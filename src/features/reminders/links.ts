@@ -3,9 +3,14 @@ import { momentAt } from '../../utils/plannerDay';
 import { finished } from '../tasks/finish';
 import type { TaskChange, TaskInput } from '../tasks/taskIndex';
 
-export function linked({ tasks }: TaskInput, id: string, reminderId: string | null): TaskChange {
+export function linked({ tasks }: TaskInput, id: string, reminderId: string): TaskChange {
   const task = tasks.get(id);
   return task ? { save: [{ ...task, externalReminderId: reminderId }] } : {};
+}
+
+export function unlinked({ tasks }: TaskInput, ids: string[]): TaskChange {
+  const present = ids.flatMap((id) => tasks.get(id) ?? []);
+  return { save: present.map((task) => ({ ...task, externalReminderId: null })) };
 }
 
 /** The reminder goes off too, and out of the remembered plan, so that it is not made again. */

@@ -8,7 +8,7 @@ import type { Task } from '../../types/task';
 import { hasReminder } from '../alerts/hasReminder';
 import { selectTask } from '../tasks/selectors';
 import { stopSyncIfBlocked } from './commands';
-import { syncTask } from './syncTask';
+import { syncTasks } from './syncTasks';
 
 const ignore = () => undefined;
 
@@ -32,14 +32,16 @@ function removeOrphans(reminders: RemindersService): Thunk {
   };
 }
 
-function syncTasks(reminders: RemindersService, tasks: Task[]): Thunk {
+function sync(reminders: RemindersService, tasks: Task[]): Thunk {
   return async (dispatch, getState) => {
     const { remindersSync } = getState().settings;
-    const concerned = tasks.filter(
-      (task) => task.externalReminderId !== null || (remindersSync && hasReminder(task)),
-    );
-    if (remindersSync && concerned.length > 0) await dispatch(stopSyncIfBlocked(reminders));
-    for (const { id } of concerned) await dispatch(syncTask(reminders, id)).catch(ignore);
+    const ids = tasks
+      .filter((task) => task.externalReminderId !== null || (remindersSync && hasReminder(task)))
+      .map((task) => task.id);
+    if (ids.length > 0) {
+      if (remindersSync) await dispatch(stopSyncIfBlocked(reminders));
+      await dispatch(syncTasks(reminders, ids));
+    }
     await dispatch(unlinkOldTasks());
     await dispatch(removeOrphans(reminders));
   };
@@ -59,7 +61,7 @@ export const syncReminders: Listener = (startListening) => {
       await turns
         .runExclusive(() => {
           const tasks = isSave ? (action.payload.tasks?.save ?? []) : getState().tasks;
-          return dispatch(syncTasks(reminders, tasks));
+          return dispatch(sync(reminders, tasks));
         })
         .catch(ignore);
     },

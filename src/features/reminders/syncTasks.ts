@@ -5,10 +5,14 @@ import { instantAt } from '../../utils/wallClock';
 import { hasReminder } from '../alerts/hasReminder';
 import { applyTaskRule, type TaskRule } from '../tasks/changeTasks';
 import { selectTask } from '../tasks/selectors';
-import { deletedOutside, linked, tickedOutside } from './links';
+import { deletedOutside, linked, tickedOutside, unlinked } from './links';
 
 function commitRule(rule: TaskRule): Thunk {
   return commit((input) => ({ tasks: applyTaskRule(input, rule) }));
+}
+
+function linkOf(state: State, taskId: string): string | null {
+  return selectTask(state, taskId)?.externalReminderId ?? null;
 }
 
 function wantedReminder(state: State, taskId: string): ReminderDraft | undefined {
@@ -40,17 +44,21 @@ function createReminder(reminders: RemindersService, taskId: string): Thunk {
       await dispatch(commitRule((input) => linked(input, taskId, reminderId)));
     } finally {
       // If the write failed or the task has gone meanwhile, nothing would ever remove it.
-      const isLinked = selectTask(getState(), taskId)?.externalReminderId === reminderId;
-      if (!isLinked) await reminders.remove(reminderId);
+      if (linkOf(getState(), taskId) !== reminderId) await reminders.remove(reminderId);
     }
   };
 }
 
-function followReminder(reminders: RemindersService, taskId: string, reminderId: string): Thunk {
+/** Acts on what the reminder says, and resolves to true if all it needs is to be unlinked. */
+function followReminder(
+  reminders: RemindersService,
+  taskId: string,
+  reminderId: string,
+): Thunk<boolean> {
   return async (dispatch, getState) => {
     const reminder = await reminders.get(reminderId);
     // A Restore may have replaced the task during the read.
-    if (selectTask(getState(), taskId)?.externalReminderId !== reminderId) return;
+    if (linkOf(getState(), taskId) !== reminderId) return false;
     const wanted = wantedReminder(getState(), taskId);
 
     if (reminder?.completed) {
@@ -58,24 +66,29 @@ function followReminder(reminders: RemindersService, taskId: string, reminderId:
     } else if (!reminder && getState().settings.remindersSync) {
       await dispatch(commitRule((input) => deletedOutside(input, taskId)));
     } else if (!reminder || !wanted || isInOtherList(reminder, wanted)) {
-      await dispatch(commitRule((input) => linked(input, taskId, null)));
+      return true;
     } else if (!matches(reminder, wanted)) {
       await reminders.upsert(wanted);
     }
+    return false;
   };
 }
 
 /**
- * Takes a task and its reminder one step towards agreeing. A step that commits brings the task
+ * Takes each task and its reminder one step towards agreeing. A step that commits brings the task
  * here again, which is how a reminder unlinked from the old list is made anew in the chosen one.
  */
-export function syncTask(reminders: RemindersService, taskId: string): Thunk {
-  return (dispatch, getState) => {
-    const reminderId = selectTask(getState(), taskId)?.externalReminderId;
-    return dispatch(
-      reminderId
-        ? followReminder(reminders, taskId, reminderId)
-        : createReminder(reminders, taskId),
-    );
+export function syncTasks(reminders: RemindersService, taskIds: string[]): Thunk {
+  return async (dispatch, getState) => {
+    const toUnlink: string[] = [];
+    for (const id of taskIds) {
+      const reminderId = linkOf(getState(), id);
+      if (reminderId === null) {
+        await dispatch(createReminder(reminders, id)).catch(() => undefined);
+      } else if (await dispatch(followReminder(reminders, id, reminderId)).catch(() => false)) {
+        toUnlink.push(id);
+      }
+    }
+    await dispatch(commitRule((input) => unlinked(input, toUnlink)));
   };
 }
