@@ -17,7 +17,7 @@ export function createFilesStandIn() {
       hasCopies = true;
     },
     pick: async () => picked,
-    clearCopies() {
+    async clearCopies() {
       hasCopies = false;
     },
   };
@@ -45,5 +45,5 @@ export const browserFiles: FilesService = {
       input.oncancel = () => resolve(null);
       input.click();
     }),
-  clearCopies: () => undefined,
+  clearCopies: async () => undefined,
 };

@@ -10,7 +10,7 @@ export type FilesService = {
   /** Null if the user backs out. */
   pick(): Promise<PickedFile | null>;
   /** Deletes the copies that sharing and picking leave in the app's cache. */
-  clearCopies(): void;
+  clearCopies(): Promise<void>;
 };
 
 const COPY_FOLDERS = ['shared', 'picked'] as const;
@@ -43,5 +43,5 @@ export const phoneFiles: FilesService = {
     if (Platform.OS === 'ios') await file?.move(emptyFolder('picked'));
     return file;
   },
-  clearCopies: () => COPY_FOLDERS.forEach(remove),
+  clearCopies: async () => COPY_FOLDERS.forEach(remove),
 };

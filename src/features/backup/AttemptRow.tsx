@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useAppearance } from '../../components/appearance';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import type { IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { Row } from '../../components/Row';
+import type { Attempt } from './useAttempt';
+
+type Props = { action: 'export' | 'restore'; icon: IconName; attempt: Attempt };
+
+/** Starts an attempt, shows that it is under way, and explains it if it goes wrong. */
+export function AttemptRow({ action, icon, attempt: { start, busy, problem, dismiss } }: Props) {
+  const { t } = useTranslation();
+  const { colours, reducedMotion } = useAppearance();
+  return (
+    <>
+      <Row
+        title={t(`backup.${action}.title`)}
+        detail={t(`backup.${action}.${busy ? 'busy' : 'detail'}`)}
+        aria-busy={busy}
+        leading={<IconTile icon={icon} />}
+        trailing={
+          busy && !reducedMotion && <ActivityIndicator aria-hidden color={colours.accent} />
+        }
+        onPress={start}
+      />
+      {problem !== null && (
+        <Dialog title={t(`backup.${action}.problem`)} body={problem} onDismiss={dismiss}>
+          <Button label={t(`backup.${action}.again`)} onPress={start} />
+          <Button kind="main" label={t('common.close')} onPress={dismiss} />
+        </Dialog>
+      )}
+    </>
+  );
+}
