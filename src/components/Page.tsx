@@ -8,6 +8,8 @@ import { column, useBottomClearance } from './column';
 import { NoticeBar } from './NoticeBar';
 
 type Props = {
+  /** Drawn behind everything, edge to edge. */
+  backdrop?: ReactNode;
   header?: ReactNode;
   /** Pinned under the body, and above the keyboard. */
   footer?: ReactNode;
@@ -17,7 +19,7 @@ type Props = {
 };
 
 /** The frame of every screen. It owns the insets, the keyboard, scrolling and the notice bar. */
-export function Page({ header, footer, scrolls = true, children }: Props) {
+export function Page({ backdrop, header, footer, scrolls = true, children }: Props) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const clearance = useBottomClearance();
@@ -31,6 +33,7 @@ export function Page({ header, footer, scrolls = true, children }: Props) {
         { paddingTop: top + metrics.gap, paddingLeft: left, paddingRight: right },
       ]}
     >
+      {backdrop}
       {header && <View style={styles.header}>{header}</View>}
       {scrolls ? (
         <KeyboardAwareScrollView

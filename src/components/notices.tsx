@@ -1,7 +1,10 @@
-import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useServices } from '../services/services';
 import { useAppSelector } from '../store/hooks';
 import { selectToday } from '../store/selectors';
+
+const SHOWN_MS = 8000;
 
 export type Notice = {
   message: string;
@@ -26,6 +29,16 @@ export function NoticeProvider({ children }: Props) {
     setNotice(next);
     if (next) AccessibilityInfo.announceForAccessibility(next.message);
   }, []);
+
+  const { isScreenReaderOn } = useServices();
+  useEffect(() => {
+    if (!notice || notice.lasting) return;
+    // Reaching Undo with a screen reader takes longer than any timer allows.
+    const timer = setTimeout(async () => {
+      if (!(await isScreenReaderOn())) setNotice(null);
+    }, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [notice, isScreenReaderOn]);
 
   // An Undo that was left on screen overnight ends with its day.
   const today = useAppSelector(selectToday);

@@ -41,7 +41,7 @@ export function QuickAddSheet({ navigation, route }: ScreenProps<'QuickAdd'>) {
         look="underlined"
         autoFocus
         returnKeyType="done"
-        submitBehavior="submit"
+        blurOnSubmit={false}
         onSubmitEditing={saving.save}
       />
       <QuickChoices

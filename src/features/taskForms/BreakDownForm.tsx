@@ -60,7 +60,7 @@ export function BreakDownForm({ task }: Props) {
           placeholder={t(index === 0 ? 'tasks.steps.firstHint' : 'tasks.steps.nextHint')}
           autoFocus={index === 0}
           returnKeyType="next"
-          submitBehavior="submit"
+          blurOnSubmit={false}
           onSubmitEditing={() => goToStep(index + 1)}
         />
       ))}
