@@ -1,3 +1,18 @@
+import { useState } from 'react';
+import { useRun } from '../components/useRun';
+import { changeSettings } from '../features/settings/commands';
+import { Intro } from '../features/welcome/Intro';
+import { Permissions } from '../features/welcome/Permissions';
+import { useAndroidBack } from '../features/welcome/useAndroidBack';
+
 export function WelcomeScreen() {
-  return null;
+  const run = useRun();
+  const [introduced, setIntroduced] = useState(false);
+  useAndroidBack(introduced, () => setIntroduced(false));
+
+  return introduced ? (
+    <Permissions onFinished={() => run(changeSettings({ welcomed: true }))} />
+  ) : (
+    <Intro onFinished={() => setIntroduced(true)} />
+  );
 }
