@@ -12,3 +12,8 @@ export function selectIsLowEnergyDay(state: State): boolean {
   const checkIn = selectTodaysCheckIn(state);
   return checkIn !== undefined && isLowEnergy(checkIn.energy);
 }
+
+/** Whether today's check-in has been neither answered nor skipped. */
+export function selectIsCheckInWanted(state: State): boolean {
+  return !selectTodaysCheckIn(state) && state.settings.checkInSkippedOn !== state.now.today;
+}

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useAppDispatch } from '../../store/hooks';
+import { skipCheckIn } from './commands';
+
+/** Leaving without an answer, by Skip or by Android's back, holds for the day. */
+export function useSkipOnLeave(): void {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        // If this is not saved, the only cost is that Check-in is offered again.
+        dispatch(skipCheckIn()).catch(() => undefined);
+      }),
+    [navigation, dispatch],
+  );
+}
