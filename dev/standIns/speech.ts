@@ -12,6 +12,7 @@ export function createSpeechStandIn({ allowed }: { allowed: boolean }) {
   let script = SAMPLE_RAMBLE;
   let listener: SpeechListener | null = null;
   let unfinished = '';
+  let heardWords = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function beginSaying(words: string) {
@@ -21,13 +22,14 @@ export function createSpeechStandIn({ allowed }: { allowed: boolean }) {
 
   function say(words: string) {
     unfinished = '';
+    heardWords = true;
     listener?.final(words);
   }
 
   function end(problem?: SpeechProblem) {
     clearTimeout(timer);
     if (unfinished) say(unfinished);
-    if (problem) listener?.error(problem);
+    if (problem || !heardWords) listener?.error(problem ?? 'silence');
     listener?.end();
     listener = null;
   }
@@ -50,11 +52,13 @@ export function createSpeechStandIn({ allowed }: { allowed: boolean }) {
     start(newListener) {
       end();
       listener = newListener;
+      heardWords = false;
       if (allowed) recite(script);
       else end('denied');
     },
     stop: () => end(),
     downloadLanguage: () => Promise.resolve(),
+    openSettings: () => undefined,
   };
 
   return {

@@ -2,6 +2,10 @@ import { ExpoSpeechRecognitionModule as recogniser } from 'expo-speech-recogniti
 import { AppState, Platform } from 'react-native';
 import { phoneSpeech } from './speech';
 
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async () => {},
+  deactivateKeepAwake: async () => {},
+}));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en' }],
 }));

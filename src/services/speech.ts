@@ -1,6 +1,7 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { ExpoSpeechRecognitionModule as recogniser } from 'expo-speech-recognition';
-import { AppState, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 export type SpeechProblem = 'denied' | 'unavailable' | 'needsLanguage' | 'silence' | 'interrupted';
 
@@ -20,12 +21,15 @@ export type SpeechService = {
   stop(): void;
   /** Asks the phone to fetch its offline language, which answers `needsLanguage`. */
   downloadLanguage(): Promise<void>;
+  /** Opens the page where the microphone can be allowed, which answers `denied`. */
+  openSettings(): void;
 };
 
 // Before this, Android treats on-device recognition as a preference.
 const ANDROID_13 = 33;
 // Android holds the microphone until its recogniser answers a stop, which it may never do.
 const LAST_WORDS_WAIT_MS = 1500;
+const AWAKE_TAG = 'speech';
 
 /** A language that is recognised without a network, or why there is none. */
 async function findOnDeviceLanguage(): Promise<{ lang: string } | { problem: SpeechProblem }> {
@@ -133,7 +137,15 @@ async function listen(listener: SpeechListener, stopped: AbortSignal) {
   });
   const ready = await Promise.race([stoppedEarly, getReady()]);
   if (!ready) return null;
-  return 'problem' in ready ? ready.problem : recognise(ready.lang, listener, stopped);
+  if ('problem' in ready) return ready.problem;
+
+  // Nobody touches the screen while talking, and a phone that locks stops listening.
+  activateKeepAwakeAsync(AWAKE_TAG).catch(() => undefined);
+  try {
+    return await recognise(ready.lang, listener, stopped);
+  } finally {
+    deactivateKeepAwake(AWAKE_TAG).catch(() => undefined);
+  }
 }
 
 let turn = new AbortController();
@@ -157,4 +169,5 @@ export const phoneSpeech: SpeechService = {
   async downloadLanguage() {
     await recogniser.androidTriggerOfflineModelDownload({ locale: getLocales()[0].languageTag });
   },
+  openSettings: () => void Linking.openSettings().catch(() => undefined),
 };

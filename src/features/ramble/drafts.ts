@@ -45,3 +45,14 @@ export function replanned(draft: Draft, plan: Plan): Draft {
     .filter((text) => !title.includes(text));
   return { ...draft, ...plan, title: [title, ...returning].join(' ') };
 }
+
+/** After the transcript changes, a draft that comes out as it did before keeps its edits. */
+export function withEarlierEdits(fresh: Draft[], earlier: Draft[], edited: Draft[]): Draft[] {
+  const unclaimed = earlier.map((draft) => JSON.stringify(draft));
+  return fresh.map((draft) => {
+    const index = unclaimed.indexOf(JSON.stringify(draft));
+    if (index === -1) return draft;
+    unclaimed[index] = '';
+    return edited[index] ?? draft;
+  });
+}

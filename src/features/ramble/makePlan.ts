@@ -3,7 +3,6 @@ import { toDraft, type Draft } from './drafts';
 import { splitIntoPieces } from './parse/pieces';
 import { readPassage } from './parse/readPassage';
 
-export const TRANSCRIPT_LIMIT = 20_000;
 const DRAFT_LIMIT = 20;
 
 export type RamblePlan = {

@@ -11,11 +11,16 @@ const PART_OF_DAY = /^ (?:in the )?(?:morning|lunchtime|afternoon|evening|night)
 
 const THIS_PART_OF_DAY = /\bthis (?:morning|afternoon|evening)/i;
 const TODAY_OR_TOMORROW = /\b(?:today|tonight|tom\w+|tmr?w?|2mor\w+)\b/i;
+// "Sun cream", "I sat down", "the 3rd floor".
 const ALSO_A_WORD = /^(?:on )?(?:sun|sat|wed|mon|\d+(?:st|nd|rd|th))$/i;
+// A weekend has two days, and 3/4 two readings.
 const VAGUE = /weekend|weekday|\b(?:last|past)\b|\d[/.]\d|\b\d\d?-\d\d?-\d/i;
+// "Black Friday", "a week on Friday".
 const NAMED_OR_COUNTED =
   /\b(?:black|good|easter|cyber|shrove|ash|palm|first|second|third|fourth|following|other|week|weeks|fortnight) $/i;
+// In "work on Sunday school songs", the "on" belongs to the verb.
 const TAKES_ON = /\b(?:work|start|focus|decide|notes|feedback|put|try) $/i;
+// "Monday's slides", "Friday week".
 const OWNS_OR_SHIFTS = /^(?:['’]s| week| fortnight| after next)\b/i;
 
 function isWeekday({ reading }: Mention): boolean {
@@ -82,6 +87,7 @@ function plansForDay(day: Mention, mentions: Mention[]): boolean {
   return mentions.some((other) => isRightBefore(day, other) && /\D/.test(other.text));
 }
 
+/** "Monday to Friday" and "Friday in two weeks" do not mean their first day. */
 function isSpanOfDays(first: Mention, second: Mention | undefined): boolean {
   const between = second && textBetween(first, second);
   return /^ ?(?:to|till|until|through|in|of|after|before|[–-]|) ?$/i.test(between ?? '.');

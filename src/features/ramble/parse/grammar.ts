@@ -1,5 +1,6 @@
 const wordSet = (words: string) => new Set(words.split(/\s+/));
 
+// Words that start a new part of a sentence, so what comes before them describes nothing.
 const LINKING_WORDS = wordSet(`
   about actually after again and around as at because before between but by for from hopefully i
   if in instead latest maybe next not on once or otherwise please probably re sharp so sometime

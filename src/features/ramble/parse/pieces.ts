@@ -23,6 +23,7 @@ const BREAKS = [LINE_BREAK, SENTENCE_END, AND_THEN, NEXT_NUMBER, /$/];
 const BREAK = new RegExp(BREAKS.map(({ source }) => source).join('|'), 'gi');
 const ONE_NOTE = new RegExp(`.{1,${NOTES_LIMIT}}(?= |$)|.{1,${NOTES_LIMIT}}`, 'gu');
 
+// What can come before a full stop that ends no sentence.
 const NEVER_LAST = /(?:^\W*\d{1,3}|\b(?:dr|mr|mrs|ms|mx|prof|rev|mt|vs|approx|e\.g|i\.e))$/i;
 const SAINT = /\b(?:at|to|in|from|call|ring|visit|email) St$/i;
 const INITIAL = /(?<!\b(?:[Vv]itamin|[Pp]lan|[Ff]lat|[Pp]art|[Rr]oom)) (?:[A-Z]\.)*[A-Z]$/;

@@ -9,9 +9,11 @@ import { isEmbedded, isRightBefore, widened, type Mention, type Span } from './m
 const LEAD_IN = /(?:\b(?:(?:at|around|about|from) )+|[@~] ?)$/i;
 const TAIL = /^(?: in the (?:morning|afternoon|evening)| at night| sharp| or so|[ -]?ish)+\b/i;
 
+// 3pm, noon and 06:30 leave no doubt about the half of the day.
 const NAMES_ITS_HALF = /[\d ][ap]\.?m\b|\bnoon|midday|midnight|(?<![\d:.])0\d[:.]/i;
 const ONLY_A_CLOCK = /[\d ][ap]\.?m\b|noon|midday|night|morning|evening|clock|past|quarter/i;
 const INTRODUCED = /^(?:at|around|@)|ish$/i;
+// "Look at one", "priced at 4.50".
 const TAKES_AN_AMOUNT = /\b(?:look(?:ing)?|priced?|sell|valued|capped|set|stuck|aim) $/i;
 const OTHER_ZONE = /^ (?:UTC|GMT|CES?T|[ECMP][SD]?T)\b/i;
 
