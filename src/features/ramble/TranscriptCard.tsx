@@ -9,7 +9,7 @@ import { metrics } from '../../theme';
 import type { Transcript } from './useTranscript';
 
 const ROOMY = { minHeight: 176, maxHeight: 226 };
-const COMPACT = { minHeight: 76, maxHeight: 126 };
+const COMPACT = { minHeight: 88, maxHeight: 126 };
 
 type Props = {
   transcript: Transcript;

@@ -194,6 +194,7 @@ describe('words that leave a doubt', () => {
     'Gym Monday to Friday',
     'Clean the garage this weekend',
     'Dentist next week at 3',
+    'Next week call Sam on Friday',
     'Dentist a week on Friday',
     'Dentist Friday in two weeks',
     'Dentist in March at 3pm',
@@ -234,8 +235,8 @@ describe('neighbouring pieces', () => {
   });
 
   test('a heading that names no clear day dates nothing below it', () => {
-    expect(drafted('Tomorrow:\ngym\nNext week:\nvet at 3')).toBe(
-      'Gym, 01-08 · Next week · Vet at 3',
+    expect(drafted('Tomorrow:\ngym\nNext week:\nvet at 3\nswim Friday')).toBe(
+      'Gym, 01-08 · Next week · Vet at 3 · Swim Friday',
     );
   });
 

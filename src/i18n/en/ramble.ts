@@ -3,7 +3,7 @@ export const ramble = {
   transcript: 'Your ramble',
   transcriptHint: 'Say or type whatever is on your mind. Any order is fine.',
   welcome: {
-    title: 'It can be a muddle',
+    title: 'A muddle is welcome',
     body: 'Words like “tomorrow at 3” set a day and a time. The rest waits in your basket.',
   },
   listen: 'Start talking',

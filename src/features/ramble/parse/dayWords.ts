@@ -93,15 +93,25 @@ function isSpanOfDays(first: Mention, second: Mention | undefined): boolean {
   return /^ ?(?:to|till|until|through|in|of|after|before|[–-]|) ?$/i.test(between ?? '.');
 }
 
-export function findDayWords(mentions: Mention[], today: Day): DayWords[] {
+/** After "next week" or "in March", Friday need not be the coming one. */
+function pointsFurtherOn(day: DayWords | undefined): boolean {
+  if (!day || day.date !== null) return false;
+  return isMonthAlone(day) || /^(?:next|in) .*(?:week|month)/i.test(day.text);
+}
+
+export function findDayWords(mentions: Mention[], today: Day, handedDay?: DayWords): DayWords[] {
   const days = joinWeekdaysToDates(
     mentions
       .filter((mention) => speaksOfDay(mention, mentions))
       .map((mention) => ({ ...mention, date: dateOf(mention, today) })),
   );
+  const isFurtherOn = [...days, handedDay].some(pointsFurtherOn);
   return days.map((day, position) => {
     const whole = widened(day, LEAD_IN, PART_OF_DAY);
-    const isClear = plansForDay(whole, mentions) && !isSpanOfDays(whole, days[position + 1]);
+    const isClear =
+      plansForDay(whole, mentions) &&
+      !isSpanOfDays(whole, days[position + 1]) &&
+      !(isFurtherOn && isWeekday(day));
     return { ...whole, date: isClear ? day.date : null };
   });
 }

@@ -53,7 +53,7 @@ function toPhrases(words: string, spans: Record<keyof Plan, Span | undefined>): 
 /** A wrong date is worse than none, so words that leave a doubt set nothing. */
 export function readPiece(words: string, now: Moment, handedDay?: DayWords): Reading {
   const mentions = words.length > LONGEST_DATED ? [] : findMentions(words, now.today);
-  const days = findDayWords(mentions, now.today);
+  const days = findDayWords(mentions, now.today, handedDay);
   const ownDay = chooseDay(days);
   const day = ownDay ?? handedDay;
   const date = day?.date ?? null;
