@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
-import { SideBySide } from '../../components/SideBySide';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { typefaces } from '../../config/fonts';
 import { metrics } from '../../theme';
 
@@ -19,8 +19,9 @@ const TILES = [
 export function Tiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const stacked = useIsTextLarge();
   return (
-    <SideBySide gap={metrics.gap}>
+    <View style={styles.tiles}>
       {TILES.map(({ route, icon }) => {
         const title = t(`more.tiles.${route}.title`);
         const detail = t(`more.tiles.${route}.detail`);
@@ -30,7 +31,7 @@ export function Tiles() {
             label={title}
             accessibilityHint={detail}
             onPress={() => navigation.navigate(route)}
-            style={styles.tile}
+            style={stacked ? styles.wide : styles.half}
           >
             <Card padded style={styles.card}>
               <IconTile icon={icon} />
@@ -44,12 +45,14 @@ export function Tiles() {
           </Tappable>
         );
       })}
-    </SideBySide>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: metrics.gap },
+  half: { flexBasis: '40%', flexGrow: 1 },
+  wide: { flexBasis: '100%' },
   card: { flexGrow: 1, gap: 24 },
-  title: { fontFamily: typefaces.bold, fontSize: 18, lineHeight: 24 },
+  title: { fontFamily: typefaces.bold, fontSize: 17 },
 });
