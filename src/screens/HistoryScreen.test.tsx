@@ -49,6 +49,12 @@ it('calls an empty day quiet, and gives it no count', async () => {
   expect(screen.queryByText('0')).toBeNull();
 });
 
+it('tells a newcomer what will be kept here', async () => {
+  await openHistory();
+
+  expect(screen.getByText('Whatever you do or try is kept here.')).toBeOnTheScreen();
+});
+
 it('goes no further than today', async () => {
   await openHistory();
 

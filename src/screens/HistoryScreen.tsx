@@ -5,7 +5,7 @@ import { Hint } from '../components/Hint';
 import { Page } from '../components/Page';
 import { Text } from '../components/Text';
 import { FruitCalendar } from '../features/history/FruitCalendar';
-import { PastDay } from '../features/history/PastDay';
+import { HistoryDay } from '../features/history/HistoryDay';
 import { useHistory } from '../features/history/useHistory';
 
 export function HistoryScreen() {
@@ -23,7 +23,7 @@ export function HistoryScreen() {
         </>
       )}
       <FruitCalendar history={history} />
-      {data && summary && <PastDay summary={summary} worthAnotherGo={data.worthAnotherGo} />}
+      {data && summary && <HistoryDay summary={summary} worthAnotherGo={data.worthAnotherGo} />}
       {data && selected === null && <Text centred>{t('history.chooseDay')}</Text>}
     </Page>
   );

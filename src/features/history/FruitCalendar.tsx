@@ -31,6 +31,7 @@ export function FruitCalendar({ history }: Props) {
   }
 
   function renderMarks(day: Day) {
+    if (day > history.today) return null;
     const { count, checkIn } = marksOn(day);
     return (
       <>

@@ -4,7 +4,8 @@ import { CardRows } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { useFormats } from '../../store/hooks';
+import { useAppSelector, useFormats } from '../../store/hooks';
+import { selectToday } from '../../store/selectors';
 import type { Task } from '../../types/task';
 import type { Fruit } from '../bath/fruit';
 import { describeCheckIn } from '../checkIn/describeCheckIn';
@@ -14,11 +15,15 @@ import { FruitList } from './FruitList';
 
 type Props = { summary: DaySummary; worthAnotherGo: Task[] };
 
-export function PastDay({ summary: { day, fruit, checkIn, reflection }, worthAnotherGo }: Props) {
+export function HistoryDay({
+  summary: { day, fruit, checkIn, reflection },
+  worthAnotherGo,
+}: Props) {
   const { t } = useTranslation();
   const formats = useFormats();
   const gladNote = reflection?.gladNote;
-  const isQuiet = fruit.length === 0 && !checkIn && !gladNote;
+  const isEmpty = fruit.length === 0 && !checkIn && !gladNote;
+  const when = day === useAppSelector(selectToday) ? 'today' : 'past';
 
   function renderOffer({ id }: Fruit) {
     const task = worthAnotherGo.find((offered) => offered.id === id);
@@ -45,11 +50,11 @@ export function PastDay({ summary: { day, fruit, checkIn, reflection }, worthAno
             leading={<IconTile icon="heart" />}
           />
         ) : null}
-        {isQuiet && (
+        {isEmpty && (
           <Row
             accessible
-            title={t('history.quiet.title')}
-            detail={t('history.quiet.detail')}
+            title={t(`history.empty.${when}.title`)}
+            detail={t(`history.empty.${when}.detail`)}
             leading={<IconTile icon="feather" />}
           />
         )}
