@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { useAndroidBack } from '../components/useAndroidBack';
 import { useRun } from '../components/useRun';
 import { changeSettings } from '../features/settings/commands';
 import { Intro } from '../features/welcome/Intro';
 import { Permissions } from '../features/welcome/Permissions';
-import { useAndroidBack } from '../features/welcome/useAndroidBack';
 
 export function WelcomeScreen() {
   const run = useRun();

@@ -5,10 +5,10 @@ import { useAppearance } from '../../components/appearance';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
+import { useAndroidBack } from '../../components/useAndroidBack';
 import { metrics } from '../../theme';
 import { Dots } from './Dots';
 import { CARDS, IntroCard } from './IntroCard';
-import { useAndroidBack } from './useAndroidBack';
 
 type Props = { onFinished: () => void };
 

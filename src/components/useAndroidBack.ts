@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Welcome is a single route, so Android's back would leave the app from any of its steps. */
+/** Lets Android's back undo a step within a screen, where it would otherwise leave the screen. */
 export function useAndroidBack(canStepBack: boolean, stepBack: () => void): void {
   useEffect(() => {
     if (!canStepBack) return;
