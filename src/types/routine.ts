@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { t } from '../i18n';
 import { titleSchema } from './text';
 import { instantSchema, timeSchema } from './time';
 
@@ -18,3 +19,14 @@ export const routineSchema = z.object({
 });
 
 export type Routine = z.infer<typeof routineSchema>;
+
+/** The parts of a routine that a person writes. The form holds a choice for every kind of schedule. */
+export const routineFieldsSchema = routineSchema
+  .pick({ title: true, scheduleType: true, weekdays: true, timeOfDay: true, active: true })
+  .extend({ timesPerWeek: routineSchema.shape.timesPerWeek.unwrap() })
+  .refine(({ scheduleType, weekdays }) => scheduleType !== 'weekdays' || weekdays.length > 0, {
+    path: ['weekdays'],
+    message: t('routines.editor.dayNeeded'),
+  });
+
+export type RoutineFields = z.infer<typeof routineFieldsSchema>;

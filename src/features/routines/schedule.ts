@@ -2,6 +2,7 @@ import type { Routine } from '../../types/routine';
 import type { RoutineEntry } from '../../types/routineEntry';
 import type { Day } from '../../types/time';
 import { firstOfWeek, MONDAY, shiftDay, weekdayOf } from '../../utils/days';
+import { MINUTES_PER_DAY, toMinutes } from '../../utils/times';
 
 export function entryOn(
   routine: Routine,
@@ -37,4 +38,13 @@ export function isWaitingOn(routine: Routine, entries: RoutineEntry[], day: Day)
 export function isShownOn(routine: Routine, entries: RoutineEntry[], day: Day): boolean {
   if (routine.deletedAt !== null) return false;
   return entryOn(routine, entries, day) !== undefined || isWaitingOn(routine, entries, day);
+}
+
+/** By time from the start of the planner's day, and then those with no time. */
+export function inDayOrder(routines: Routine[], dayStartHour: number): Routine[] {
+  function minutesIntoDay({ timeOfDay }: Routine): number {
+    if (timeOfDay === null) return MINUTES_PER_DAY;
+    return (toMinutes(timeOfDay) - dayStartHour * 60 + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  }
+  return [...routines].sort((a, b) => minutesIntoDay(a) - minutesIntoDay(b));
 }
