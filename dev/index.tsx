@@ -5,6 +5,7 @@ import type { Services } from '../src/services/services';
 import { openPreviewDatabase } from './database';
 import { createStandIns } from './standIns';
 import { createRunningClock } from './standIns/clock';
+import { browserFiles } from './standIns/files';
 import { TypedTimePicker } from './standIns/TypedTimePicker';
 
 const options = new URLSearchParams(window.location.search);
@@ -13,6 +14,7 @@ const clock = createRunningClock(options.get('now'));
 const services: Services = {
   ...createStandIns({ clock, deny: options.get('deny')?.split(',') ?? [] }),
   openDatabase: () => openPreviewDatabase(options.get('data'), clock),
+  files: browserFiles,
   newId: randomUUID,
   clock,
   TimePicker: TypedTimePicker,

@@ -23,19 +23,20 @@ export function createFormats({ locale, uses24HourClock }: Region, today: Day) {
     return (day: Day) => formatter.format(Date.parse(day));
   }
 
-  const clockFace = new Intl.DateTimeFormat(locale, {
-    hour: uses24HourClock ? '2-digit' : 'numeric',
-    minute: '2-digit',
-    hourCycle: uses24HourClock ? 'h23' : 'h12',
-    timeZone: 'UTC',
-  });
+  function timeFormat(showsMinutes: boolean) {
+    const formatter = new Intl.DateTimeFormat(locale, {
+      hour: uses24HourClock ? '2-digit' : 'numeric',
+      minute: showsMinutes ? '2-digit' : undefined,
+      hourCycle: uses24HourClock ? 'h23' : 'h12',
+      timeZone: 'UTC',
+    });
+    return (time: Time) => formatter.format(Date.parse(`2000-01-01T${time}:00Z`));
+  }
+
+  const time = timeFormat(true);
   const thisYear = dayFormat({ weekday: 'short', day: 'numeric', month: 'short' });
   const otherYear = dayFormat({ day: 'numeric', month: 'short', year: 'numeric' });
   const tomorrow = shiftDay(today, 1);
-
-  function time(value: Time): string {
-    return clockFace.format(Date.parse(`2000-01-01T${value}:00Z`));
-  }
 
   function day(value: Day): string {
     if (value === today) return t('time.today');
@@ -49,6 +50,8 @@ export function createFormats({ locale, uses24HourClock }: Region, today: Day) {
 
   return {
     time,
+    /** 09:00 or 9 AM */
+    hour: timeFormat(uses24HourClock),
     /** Today, Tomorrow or Fri 8 Jan */
     day,
     dayInSentence,

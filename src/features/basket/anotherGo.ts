@@ -3,7 +3,7 @@ import type { Day } from '../../types/time';
 import { shiftDay } from '../../utils/days';
 import { compareText } from '../../utils/lists';
 import { added, type NewTask } from '../tasks/create';
-import type { TaskChange, TaskIndex, TaskInput } from '../tasks/taskIndex';
+import { isOpen, type TaskChange, type TaskIndex, type TaskInput } from '../tasks/taskIndex';
 
 const DAYS_ON_OFFER = 7;
 
@@ -34,7 +34,16 @@ export function offerAnswered({ tasks }: TaskInput, id: string): TaskChange {
   return task && !task.offerAnswered ? { save: [{ ...task, offerAnswered: true }] } : {};
 }
 
+/** Adds a fresh copy, unless one is waiting already. */
 export function givenAnotherGo(input: TaskInput, task: Task): TaskChange {
-  const changes = [offerAnswered(input, task.id), added(input, [freshCopyOf(task)])];
+  const copy = freshCopyOf(task);
+  const isWaiting = input.tasks.all.some(
+    (other) =>
+      isOpen(other) &&
+      other.date === null &&
+      other.title === copy.title &&
+      other.notes === copy.notes,
+  );
+  const changes = [offerAnswered(input, task.id), added(input, isWaiting ? [] : [copy])];
   return { save: changes.flatMap(({ save = [] }) => save) };
 }

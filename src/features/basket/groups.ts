@@ -3,8 +3,8 @@ import type { Day } from '../../types/time';
 import { shiftDay } from '../../utils/days';
 import { byReturnOrder, isDueBack } from '../rollover/rollover';
 import { followersOf, followsParent } from '../tasks/family';
+import { byDayAndTime } from '../tasks/order';
 import { isOpen, type TaskIndex } from '../tasks/taskIndex';
-import { byDayAndTime } from '../today/dayPlan';
 
 /** After this long a returned task is shown under Someday, so Came back never becomes a backlog. */
 const DAYS_IN_CAME_BACK = 14;

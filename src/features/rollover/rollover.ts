@@ -2,8 +2,8 @@ import type { Task } from '../../types/task';
 import type { Day } from '../../types/time';
 import { compareText } from '../../utils/lists';
 import { followsParent } from '../tasks/family';
+import { byTimeOfDay } from '../tasks/order';
 import { isOpen, topIndex, type TaskChange, type TaskInput } from '../tasks/taskIndex';
-import { byTimeOfDay } from '../today/dayPlan';
 
 /** An open task whose day has passed, which the next rollover returns. */
 export function isDueBack(task: Task, today: Day): boolean {

@@ -1,6 +1,7 @@
 import type { Plan, Task } from '../../types/task';
 import { notBefore } from '../../utils/plannerDay';
 import { followersOf } from './family';
+import { byDayAndTime } from './order';
 import {
   bottomIndex,
   openAmong,
@@ -45,7 +46,7 @@ function keepsPlace(tasks: TaskIndex, task: Task, date: Plan['date']): boolean {
 
 export function planned({ tasks, now }: TaskInput, ids: string[], chosen: Plan): TaskChange {
   const plan = { ...chosen, date: notBefore(now.today, chosen.date) };
-  const moving = openAmong(tasks, ids);
+  const moving = openAmong(tasks, ids).sort(byDayAndTime);
   const landing = landingIndex(tasks, plan.date, moving.length);
   const moved = moving.map((task, offset) => ({
     ...withPlan(task, plan),

@@ -1,27 +1,13 @@
 import type { Task } from '../../types/task';
 import type { Day } from '../../types/time';
 import { shiftDay } from '../../utils/days';
-import { compareText } from '../../utils/lists';
 import { isSmallHours } from '../../utils/plannerDay';
 import { followsParent } from '../tasks/family';
+import { byDayAndTime } from '../tasks/order';
 import { isOpen, type TaskIndex } from '../tasks/taskIndex';
 
 /** The rows of one planner day. Steps that follow one of them are drawn under it instead. */
 export type DayPlan = { timed: Task[]; anyTime: Task[] };
-
-const AFTER_EVERY_TIME = '24:00';
-
-/** Timed tasks in start order, then the others in their own order. */
-export function byTimeOfDay(a: Task, b: Task): number {
-  return (
-    compareText(a.startTime ?? AFTER_EVERY_TIME, b.startTime ?? AFTER_EVERY_TIME) ||
-    a.sortIndex - b.sortIndex
-  );
-}
-
-export function byDayAndTime(a: Task, b: Task): number {
-  return compareText(a.date ?? '', b.date ?? '') || byTimeOfDay(a, b);
-}
 
 /** What is planned for the day and its night, and whatever else was finished on it. */
 export function dayPlan(tasks: TaskIndex, day: Day, dayStartHour: number): DayPlan {

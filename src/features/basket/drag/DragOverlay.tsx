@@ -22,7 +22,7 @@ function DropTarget({ name, target }: TargetProps) {
     return { backgroundColor: under ? wash : card, borderWidth: under ? 3 : 1 };
   });
   return (
-    <Animated.View style={[useStyles().target, glow]}>
+    <Animated.View testID={`drop on ${name}`} style={[useStyles().target, glow]}>
       <Icon name={name === 'today' ? 'sun' : 'sunrise'} size={26} />
       <Text variant="button">{t(`time.${name}`)}</Text>
     </Animated.View>
