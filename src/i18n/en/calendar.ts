@@ -1,1 +1,30 @@
-export const calendar = {} as const;
+export const calendar = {
+  views: { day: 'Day', week: 'Week' },
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  goToToday: 'Go to today',
+  goToDay: 'Go to a day',
+  anyTime: 'Any time',
+  anyTimeOn: 'Any time on {{day}}',
+  addOn: 'Add a task on {{day}}',
+  addAt: 'Add a task at {{time}} on {{day}}',
+  span: '{{start}} – {{end}}',
+  others: '+{{number}}',
+  crowd: '{{number}} more from {{time}}',
+  crowdTitle: 'Also around then',
+  unreadable: "Finished tasks can't be shown just now. They're safe.",
+  drawer: {
+    title: 'Basket',
+    show: 'Show the basket',
+    hide: 'Hide the basket',
+    close: 'Close the basket',
+    howTo: 'Hold a task, then drag it to a time.',
+    empty: 'Nothing waiting. Drag a task here and it can wait.',
+  },
+  drops: {
+    nowhere: 'Drag it to a time',
+    past: 'That day has passed',
+    basket: 'Back to basket',
+  },
+  pastDay: 'That day has passed. Try today or a day to come.',
+} as const;
