@@ -15,7 +15,7 @@ import { pickStyles } from './pickStyles';
 type FieldProps = TextInputProps & {
   label: string;
   look?: 'boxed' | 'underlined' | 'bare';
-  /** What is wrong with the text, shown under it. */
+  /** What is wrong with the text. It goes above a tall field, whose end may be out of sight. */
   message?: string;
   ref?: Ref<TextInput>;
 };
@@ -24,8 +24,10 @@ type FieldProps = TextInputProps & {
 export function Field({ label, look = 'boxed', message, style, ...input }: FieldProps) {
   const styles = useStyles();
   const { colours, dark } = useAppearance();
+  const hint = message ? <Hint announced>{message}</Hint> : null;
   return (
     <View style={styles.field}>
+      {input.multiline && hint}
       <TextInput
         aria-label={label}
         keyboardAppearance={dark ? 'dark' : 'light'}
@@ -35,7 +37,7 @@ export function Field({ label, look = 'boxed', message, style, ...input }: Field
         style={[pickStyles(styles, 'input', look, { tall: input.multiline }), style]}
         {...input}
       />
-      {message ? <Hint announced>{message}</Hint> : null}
+      {!input.multiline && hint}
     </View>
   );
 }
