@@ -2,7 +2,8 @@ import { aSyncedPlanner, atNoon, dentist, syncToHome } from '../../../test/suppo
 import { launchOn } from '../../../test/support/planner';
 import { FRIDAY, MONDAY, TUESDAY } from '../../../test/support/records';
 import { settle } from '../../../test/support/settle';
-import { loadFrom } from '../../store/load';
+import { readAllRecords } from '../../db/allRecords';
+import { eraseEverything, restoreBackup } from '../backup/commands';
 import { changeSettings } from '../settings/commands';
 import { addTask, deleteTask, editTask, finishTask, planTasks } from '../tasks/commands';
 import { SOMEDAY } from '../tasks/plan';
@@ -111,14 +112,24 @@ describe('a change in Soak', () => {
     expect(phone.notifications.scheduled()).toMatchObject([{ title: 'Dentist' }]);
   });
 
-  it("removes only Soak's reminders when the database is emptied", async () => {
-    const { run, reminders, phone } = await aSyncedPlanner();
+  it("removes only Soak's reminders on Erase", async () => {
+    const { run, reminders } = await aSyncedPlanner();
     await reminders.upsert({ id: null, listId: 'home', title: 'Milk', notes: '', dueAt: 0 });
-    await phone.sqlite.execAsync('DELETE FROM tasks; DELETE FROM settings');
 
-    await run(loadFrom(phone.sqlite));
+    await run(eraseEverything());
 
     expect(reminders.all()).toMatchObject([{ title: 'Milk' }]);
+  });
+
+  it('removes reminders on Restore, and the restored tasks still ring', async () => {
+    const { run, reminders, phone } = await aSyncedPlanner();
+    const tables = await readAllRecords(phone.sqlite);
+    await run(addTask({ title: 'Gym', ...atNoon }));
+
+    await run(restoreBackup({ exportedOn: MONDAY, tables }));
+
+    expect(reminders.all()).toEqual([]);
+    expect(phone.notifications.scheduled()).toMatchObject([{ title: 'Dentist' }]);
   });
 });
 
