@@ -65,6 +65,7 @@ export function Intro({ onFinished }: Props) {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => followScroll(nativeEvent.contentOffset.x)}
+        onContentSizeChange={() => pager.current?.scrollTo({ x: current * width, animated: false })}
         style={styles.pager}
       >
         {CARDS.map((name, index) => (

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { useServices } from '../../services/services';
+import { BathScene } from '../bath/BathScene';
 import { allowAlerts, allowReminders } from './commands';
 import { PermissionCard } from './PermissionCard';
 
@@ -14,10 +15,15 @@ export function Permissions({ onFinished }: Props) {
   const { reminders } = useServices();
   return (
     <Page footer={<Button kind="main" label={t('welcome.finish')} onPress={onFinished} />}>
-      <Text variant="title" style={styles.title}>
-        {t('welcome.permissionsTitle')}
-      </Text>
-      <Text>{t('welcome.permissionsIntro')}</Text>
+      <View style={styles.greeting}>
+        <View style={styles.portrait}>
+          <BathScene fruitCount={1} framing="portrait" />
+        </View>
+        <Text variant="title" centred>
+          {t('welcome.permissionsTitle')}
+        </Text>
+        <Text centred>{t('welcome.permissionsIntro')}</Text>
+      </View>
       <PermissionCard name="alerts" icon="bell" request={allowAlerts} />
       {reminders && <PermissionCard name="reminders" icon="select" request={allowReminders} />}
       <Text variant="detail" centred>
@@ -28,5 +34,6 @@ export function Permissions({ onFinished }: Props) {
 }
 
 const styles = StyleSheet.create({
-  title: { paddingTop: 32 },
+  greeting: { alignItems: 'center', gap: 8, paddingBottom: 8 },
+  portrait: { borderRadius: 52, overflow: 'hidden', width: 104 },
 });
