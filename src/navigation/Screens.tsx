@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useAppearance } from '../components/appearance';
 import { ConfirmProvider } from '../components/confirm';
 import { DialogHost } from '../components/Dialog';
+import { selectCurrentSession } from '../features/focus/selectors';
 import { BreakDownSheet } from '../screens/BreakDownSheet';
 import { CheckInScreen } from '../screens/CheckInScreen';
 import { FocusScreen } from '../screens/FocusScreen';
@@ -51,9 +52,7 @@ function withDialogs({ children }: { children: ReactNode }) {
 export function Screens() {
   const { reducedMotion } = useAppearance();
   const welcomed = useAppSelector((state) => state.settings.welcomed);
-  const focusing = useAppSelector((state) =>
-    state.focusSessions.some((session) => session.state !== 'finished'),
-  );
+  const focusing = useAppSelector((state) => selectCurrentSession(state) !== undefined);
 
   return (
     <NavigationContainer theme={useTheme()} initialState={focusing ? IN_FOCUS : undefined}>

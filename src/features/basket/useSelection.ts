@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useAndroidBack } from '../../components/useAndroidBack';
 import { useAppSelector } from '../../store/hooks';
 import type { Task } from '../../types/task';
 import { toggled } from '../../utils/lists';
@@ -16,22 +15,14 @@ export function useSelection() {
   );
   const active = picked !== null && (picked.length === 0 || chosen.size > 0);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!active) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setPicked(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [active]),
-  );
+  const stop = useCallback(() => setPicked(null), []);
+  useAndroidBack(active, stop);
 
   return {
     active,
     chosen,
     start: () => setPicked([]),
-    stop: () => setPicked(null),
+    stop,
     toggle: useCallback((task: Task) => setPicked((before) => toggled(before ?? [], task)), []),
     addAll: (more: Task[]) => setPicked([...new Set([...chosen, ...more])]),
   };
