@@ -1,0 +1,4 @@
+module.exports = {
+  rootDir: '../..',
+  testMatch: ['<rootDir>/test/bundles/*.check.ts'],
+};
