@@ -93,10 +93,9 @@ describe('looking', () => {
     await tap('Friday 15 January');
 
     await returnAt(phone, `${TUESDAY}T08:00`);
+    await tap('Skip');
 
-    expect(
-      screen.getByRole('button', { selected: true, includeHiddenElements: true }),
-    ).toHaveAccessibleName('Tuesday 12 January');
+    expect(shownDay()).toHaveAccessibleName('Tuesday 12 January');
   });
 
   it('draws only the first rows of a very full drawer', async () => {

@@ -89,7 +89,7 @@ const useStyles = themedStyles((colours) => ({
     borderWidth: 1,
     flexDirection: 'row',
     gap: 8,
-    maxWidth: 240,
+    maxWidth: 220,
     minHeight: metrics.target,
     paddingHorizontal: 14,
   },

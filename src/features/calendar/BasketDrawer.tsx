@@ -28,9 +28,10 @@ type Props = { onClose: () => void };
 export function BasketDrawer({ onClose }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { view, drawerWidth, textScale } = useBoard();
+  const { view, width, drawerWidth, textScale } = useBoard();
   const { reducedMotion } = useAppearance();
   const drag = useDrag();
+  const awayFromEdge = width === metrics.column;
   const overWeek = view === 'week';
   // It stays mounted while it uncovers the week, or the held row's gesture would end.
   const steppedAside = overWeek && drag?.fromDrawer;
@@ -40,7 +41,10 @@ export function BasketDrawer({ onClose }: Props) {
       entering={(reducedMotion ? FadeIn : FadeInRight).duration(OPENING_MS)}
       style={[styles.side, { width: drawerWidth }]}
     >
-      <Zone name="drawer" style={pickStyles(styles, 'drawer', { overWeek, steppedAside })}>
+      <Zone
+        name="drawer"
+        style={pickStyles(styles, 'drawer', { awayFromEdge, overWeek, steppedAside })}
+      >
         <Tappable label={t('calendar.drawer.close')} onPress={onClose} style={styles.heading}>
           <Text variant="label" maxFontSizeMultiplier={textScale} numberOfLines={1}>
             {t('calendar.drawer.title')}
@@ -115,6 +119,7 @@ const useStyles = themedStyles((colours) => ({
     flex: 1,
     overflow: 'hidden',
   },
+  awayFromEdge: { borderRadius: metrics.cardRadius },
   overWeek: { boxShadow: '-6px 4px 20px #0000001f' },
   steppedAside: { opacity: 0 },
   heading: {

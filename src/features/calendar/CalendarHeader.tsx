@@ -2,23 +2,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chip';
 import { Text } from '../../components/Text';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { useFormats } from '../../store/hooks';
 import { useBoard, VIEWS, type CalendarView } from './board';
 
+const SMALL_PHONE = 360;
+
 type Props = { onView: (view: CalendarView) => void };
 
-/** Unlike `TabHeader` it wraps, since a long month and both chips do not fit a small phone. */
+/** Unlike `TabHeader` it gives way when short of room: the month shrinks, then the chips wrap. */
 export function CalendarHeader({ onView }: Props) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { view: shown, day, today } = useBoard();
+  const { view: shown, day, today, width } = useBoard();
+  const isTextLarge = useIsTextLarge();
   const year = day.slice(0, 4);
 
   return (
     <View style={styles.header}>
       <View>
         {!today.startsWith(year) && <Text variant="detail">{year}</Text>}
-        <Text variant="title">{formats.month(day)}</Text>
+        <Text variant={width < SMALL_PHONE || isTextLarge ? 'heading' : 'title'}>
+          {formats.month(day)}
+        </Text>
       </View>
       <ChipRow>
         {VIEWS.map((view) => (

@@ -36,13 +36,13 @@ export function DayColumn({ day, tasks, width }: Props) {
         />
       )}
       {!past && <EmptySlots day={day} />}
+      {day === date && <NowLine />}
       {blocks.map((block) => (
         <TaskBlock key={block.task.id} columnWidth={width} {...block} />
       ))}
       {crowds.map((crowd) => (
         <CrowdBlock key={crowd.top} crowd={crowd} />
       ))}
-      {day === date && <NowLine />}
     </View>
   );
 }

@@ -17,7 +17,7 @@ export const HourLines = memo(function HourLines() {
   return MIDNIGHT_TO_MIDNIGHT.map((minute) => (
     <View key={minute} aria-hidden style={[styles.hour, { top: minute * minuteHeight }]}>
       <BoardText style={{ paddingLeft: margin, width: gutter }}>
-        {formats.time(toTime(minute))}
+        {formats.hour(toTime(minute))}
       </BoardText>
       <View style={styles.line} />
     </View>

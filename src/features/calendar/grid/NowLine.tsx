@@ -5,28 +5,38 @@ import { useBoard } from '../board';
 import { selectMinute } from '../selectors';
 
 const DOT = 8;
+const LINE = 1.5;
 
+/** The line passes under the blocks, where it would strike out their words. The dot stays on top. */
 export function NowLine() {
   const styles = useStyles();
   const top = useAppSelector(selectMinute) * useBoard().minuteHeight;
   return (
-    <View testID="now-line" style={[styles.now, { top }]}>
-      <View style={styles.dot} />
-      <View style={styles.line} />
-    </View>
+    <>
+      <View testID="now-line" style={[styles.line, { top: top - LINE / 2 }]} />
+      <View style={[styles.dot, { top: top - DOT / 2 }]} />
+    </>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  now: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    left: -DOT / 2,
-    marginTop: -DOT / 2,
+  line: {
+    backgroundColor: colours.accent,
+    height: LINE,
+    left: 0,
+    opacity: 0.5,
     pointerEvents: 'none',
     position: 'absolute',
     right: 0,
   },
-  dot: { backgroundColor: colours.accent, borderRadius: DOT / 2, height: DOT, width: DOT },
-  line: { backgroundColor: colours.accent, flex: 1, height: 1.5, opacity: 0.45 },
+  dot: {
+    backgroundColor: colours.accent,
+    borderRadius: DOT / 2,
+    height: DOT,
+    left: -DOT / 2,
+    pointerEvents: 'none',
+    position: 'absolute',
+    width: DOT,
+    zIndex: 1,
+  },
 }));
