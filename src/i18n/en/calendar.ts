@@ -19,7 +19,7 @@ export const calendar = {
     hide: 'Hide the basket',
     close: 'Close the basket',
     howTo: 'Hold a task, then drag it to a time.',
-    empty: 'Nothing waiting. Drag a task here and it can wait.',
+    empty: 'Nothing waiting. Drag a task here to set it aside.',
   },
   drops: {
     nowhere: 'Drag it to a time',

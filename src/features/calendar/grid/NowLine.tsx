@@ -27,7 +27,7 @@ const useStyles = themedStyles((colours) => ({
     opacity: 0.5,
     pointerEvents: 'none',
     position: 'absolute',
-    right: 0,
+    right: 1,
   },
   dot: {
     backgroundColor: colours.accent,
