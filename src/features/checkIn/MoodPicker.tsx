@@ -47,7 +47,7 @@ export function MoodPicker({ value, onChange }: Props) {
 
 const useStyles = themedStyles((colours) => ({
   faces: { padding: 8 },
-  inLine: { flexDirection: 'row' },
+  inLine: { flexDirection: 'row', flexWrap: 'wrap' },
   face: {
     alignItems: 'center',
     borderColor: 'transparent',
@@ -55,7 +55,7 @@ const useStyles = themedStyles((colours) => ({
     borderWidth: 1,
     paddingVertical: 10,
   },
-  nameBelow: { flex: 1, gap: 5 },
+  nameBelow: { flexGrow: 1, gap: 5 },
   nameBeside: {
     flexDirection: 'row',
     gap: metrics.gap,

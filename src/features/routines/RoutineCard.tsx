@@ -30,7 +30,9 @@ export function RoutineCard({ routine }: Props) {
             <Text variant="heading" role="none">
               {count}
             </Text>
-            <Text variant="detail">{t('routines.shownUp', { count })}</Text>
+            <Text variant="detail" style={!stacked && styles.caption}>
+              {t('routines.shownUp', { count })}
+            </Text>
           </View>
         }
       />
@@ -40,5 +42,6 @@ export function RoutineCard({ routine }: Props) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 6 },
-  total: { alignItems: 'flex-end' },
+  total: { alignItems: 'flex-end', maxWidth: '32%' },
+  caption: { textAlign: 'right' },
 });

@@ -34,6 +34,6 @@ export function Permissions({ onFinished }: Props) {
 }
 
 const styles = StyleSheet.create({
-  greeting: { alignItems: 'center', gap: 8, paddingBottom: 8 },
+  greeting: { alignItems: 'center', gap: 8, paddingVertical: 12 },
   portrait: { borderRadius: 52, overflow: 'hidden', width: 104 },
 });
