@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { pressBack } from '../../../test/support/androidBack';
 import { openApp, openAppOn, returnAt, setAppState, settle, tap } from '../../../test/support/app';
 import { aCheckIn, aRoutine, MONDAY, SUNDAY, TUESDAY } from '../../../test/support/records';
@@ -58,6 +58,18 @@ describe('skipping', () => {
     await restart(phone);
 
     expect(checkIn()).toBeNull();
+  });
+
+  it('is not what a tapped alert means', async () => {
+    const routines = [aRoutine('Stretch', { timeOfDay: '09:30' })];
+    const phone = await openApp({ ...NOT_YET_TODAY, routines });
+    act(() => phone.notifications.tap(phone.notifications.scheduled()[0]));
+    await settle();
+    expect(checkIn()).toBeNull();
+
+    await returnAt(phone, `${MONDAY}T10:00`);
+
+    expect(checkIn()).toBeOnTheScreen();
   });
 
   it('leaves Check-in within reach on Today', async () => {

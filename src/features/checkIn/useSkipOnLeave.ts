@@ -10,7 +10,9 @@ export function useSkipOnLeave(): void {
 
   useEffect(
     () =>
-      navigation.addListener('beforeRemove', () => {
+      navigation.addListener('beforeRemove', ({ data }) => {
+        // A tapped alert can navigate past Check-in before the user has seen it.
+        if (data.action.type === 'NAVIGATE') return;
         // If this is not saved, the only cost is that Check-in is offered again.
         dispatch(skipCheckIn()).catch(() => undefined);
       }),
