@@ -19,12 +19,10 @@ export type AllRecords = { [Name in TableName]: Records[Name][] };
 export type Backup = { exportedOn: Day; tables: AllRecords };
 
 /** What a backup of any version starts with. */
-export const backupMarkSchema = z.object({
-  app: z.literal('soak'),
-  version: z.number().int().positive(),
-});
+export const backupMarkSchema = z.object({ app: z.literal('soak'), version: z.unknown() });
 
-export const backupSchema: z.ZodType<Backup> = z.object({
+export const backupSchema = z.object({
+  version: z.literal(BACKUP_VERSION),
   exportedOn: daySchema,
   tables: z.object({
     settings: settingsSchema.array(),

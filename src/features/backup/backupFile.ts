@@ -1,8 +1,10 @@
-import type { ZodIssue } from 'zod';
 import { t } from '../../i18n';
 import { BACKUP_VERSION, backupMarkSchema, backupSchema, type Backup } from '../../types/backup';
+import { cutToFit } from '../../utils/text';
 import { BackupError } from './BackupError';
 import { checkConsistency } from './consistency';
+
+const LONGEST_QUOTE = 40;
 
 /** JSON with a record on each line, which an editor can open and which indents would bloat. */
 export function encodeBackup({ exportedOn, tables }: Backup): Uint8Array<ArrayBuffer> {
@@ -26,20 +28,29 @@ function readJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    const [first] = text.trimStart();
-    if (!first) throw new BackupError(t('backup.refused.empty'));
-    throw new BackupError(t(first === '{' ? 'backup.refused.cutShort' : 'backup.refused.notSoak'));
+    if (text.trim() === '') throw new BackupError(t('backup.refused.empty'));
+    const mayBeOurs = text.startsWith('{') || text.includes('"soak"');
+    throw new BackupError(t(mayBeOurs ? 'backup.refused.cutShort' : 'backup.refused.notSoak'));
   }
 }
 
-function describeIssue(issue: ZodIssue): string {
-  const [key = '', table = key, index, field] = issue.path;
-  const absent = issue.code === 'invalid_type' && issue.received === 'undefined';
-  const fault = absent ? 'absent' : 'unusable';
-  if (typeof index !== 'number' || !field) {
-    return t(`backup.refused.${fault}Part`, { part: table });
-  }
-  return t(`backup.refused.${fault}Field`, { table, position: index + 1, field });
+function quote(value: unknown): string {
+  const whole = JSON.stringify(value);
+  const start = cutToFit(whole, LONGEST_QUOTE);
+  return start === whole ? whole : `${start}…`;
+}
+
+/** A path is such as `exportedOn`, `tables.tasks` or `tables.tasks.3.title`. */
+function describeFault(json: unknown, path: (string | number)[] = []): string {
+  const value = path.reduce((parent, key) => (parent as Record<string, unknown>)[key], json);
+  const [key = '', table = key, index, field] = path;
+  const place =
+    field === undefined
+      ? t('backup.refused.part', { part: table })
+      : t('backup.refused.field', { field, table, position: Number(index) + 1 });
+  return value === undefined
+    ? t('backup.refused.absent', { place })
+    : t('backup.refused.unusable', { place, value: quote(value) });
 }
 
 /** Throws a BackupError unless all of the file can be restored. */
@@ -48,10 +59,11 @@ export function decodeBackup(bytes: Uint8Array): Backup {
 
   const mark = backupMarkSchema.safeParse(json);
   if (!mark.success) throw new BackupError(t('backup.refused.notSoak'));
-  if (mark.data.version > BACKUP_VERSION) throw new BackupError(t('backup.refused.newer'));
+  if (Number(mark.data.version) > BACKUP_VERSION) throw new BackupError(t('backup.refused.newer'));
 
   const backup = backupSchema.safeParse(json);
-  if (!backup.success) throw new BackupError(describeIssue(backup.error.issues[0] as ZodIssue));
-  checkConsistency(backup.data.tables);
-  return backup.data;
+  if (!backup.success) throw new BackupError(describeFault(json, backup.error.issues[0]?.path));
+  const { exportedOn, tables } = backup.data;
+  checkConsistency(tables);
+  return { exportedOn, tables };
 }

@@ -20,8 +20,8 @@ const LIMIT_BYTES = LIMIT_MB * 1_000_000;
 /** It has no outcome to tell, because the share sheet does not say whether the file was kept. */
 export function exportBackup(): Thunk {
   return async (_, getState, { db, clock, files }) => {
-    const { date, time } = readMoment(clock, getState().settings);
-    const bytes = encodeBackup({ exportedOn: date, tables: await db.queue(readAllRecords) });
+    const { today, date, time } = readMoment(clock, getState().settings);
+    const bytes = encodeBackup({ exportedOn: today, tables: await db.queue(readAllRecords) });
     await files.share(`soak-${date}-${time.replace(':', '')}.json`, bytes);
     // The data is the user's to take at any size, but they must not erase it trusting this file.
     if (bytes.length > LIMIT_BYTES) {

@@ -16,7 +16,7 @@ export const backup = {
   },
   restore: {
     title: 'Restore from a backup',
-    detail: "You'll see what it holds before anything changes.",
+    detail: 'See what it holds, then decide.',
     busy: 'Reading the file…',
     problem: 'Nothing has changed',
     again: 'Choose another file',
@@ -53,11 +53,10 @@ export const backup = {
     notSoak:
       "That file isn't a Soak backup. Look for one whose name starts with “soak” and ends in “.json”.",
     newer: 'That backup is from a newer Soak. Update Soak, then try again.',
-    absentPart: 'That backup has no “{{part}}” in it.',
-    unusablePart: "Soak can't read “{{part}}” in that backup.",
-    absentField: 'In that backup, record {{position}} of “{{table}}” has no “{{field}}”.',
-    unusableField:
-      "In that backup, record {{position}} of “{{table}}” has a value for “{{field}}” that Soak can't use.",
+    part: '“{{part}}”',
+    field: '“{{field}}” in record {{position}} of “{{table}}”',
+    absent: 'That backup has no {{place}}.',
+    unusable: "That backup has {{value}} for {{place}}, which Soak can't use.",
     inconsistent: "That backup doesn't add up. {{cause}}",
   },
   flaws: {

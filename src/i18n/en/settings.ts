@@ -10,7 +10,7 @@ export const settings = {
   },
   motion: {
     title: 'Reduce motion',
-    detail: 'Things fade in, and nothing falls or slides.',
+    detail: 'Things fade. Nothing falls.',
     byPhone: 'Your phone already asks for this, so Soak keeps still either way.',
   },
   day: 'Your day',
