@@ -19,6 +19,14 @@ it.each([0, 2000, 2001])('writes and reads %i records in their order', async (co
   expect(await readAllRecords(sqlite)).toEqual(tables);
 });
 
+it('reads on past a long run of deleted records', async () => {
+  const tasks = manyTasks(2001);
+  const { sqlite } = await aPhone({ tasks });
+  await sqlite.execAsync('DELETE FROM tasks WHERE rowid <= 2000');
+
+  expect(await readAllRecords(sqlite)).toMatchObject({ tasks: [tasks.at(-1)] });
+});
+
 it('takes a step whose parent comes in a later batch', async () => {
   const phone = await aPhone();
   const [parent, step] = aFamily('Paint', ['Sand']);

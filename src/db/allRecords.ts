@@ -8,15 +8,15 @@ import { TABLE_NAMES, tables } from './tables';
 const BATCH_SIZE = 2000;
 
 async function readTable<Name extends TableName>(sql: Sql, name: Name): Promise<Records[Name][]> {
+  const [row] = await sql.getAllAsync<{ last: number | null }>(
+    `SELECT max(rowid) AS last FROM ${name}`,
+    [],
+  );
+  const inBatch = 'WHERE rowid > ? AND rowid <= ? ORDER BY rowid';
   const records: Records[Name][] = [];
-  let batch;
-  do {
-    batch = await tables[name].select(sql, 'ORDER BY rowid LIMIT ? OFFSET ?', [
-      BATCH_SIZE,
-      records.length,
-    ]);
-    records.push(...batch);
-  } while (batch.length === BATCH_SIZE);
+  for (let after = 0; after < (row?.last ?? 0); after += BATCH_SIZE) {
+    records.push(...(await tables[name].select(sql, inBatch, [after, after + BATCH_SIZE])));
+  }
   return records;
 }
 
