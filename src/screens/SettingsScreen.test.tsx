@@ -149,6 +149,17 @@ describe('Restore', () => {
     expect(screen.getByText(/Your backup is restored/)).toBeOnTheScreen();
   });
 
+  it('shows that it is working, and cannot be dismissed meanwhile', async () => {
+    const phone = await pick(backupFile);
+    phone.sqlite.withTransactionAsync = () => new Promise(() => {});
+    await tap('Replace everything');
+
+    fireEvent.press(screen.getByLabelText('Dismiss', { includeHiddenElements: true }));
+    await settle();
+
+    expect(screen.getByText('Restoring…')).toBeOnTheScreen();
+  });
+
   it('names what is wrong with a file', async () => {
     await pick(backupFile.subarray(0, 200));
 

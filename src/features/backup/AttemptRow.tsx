@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { useAppearance } from '../../components/appearance';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
+import { Spinner } from './Spinner';
 import type { Attempt } from './useAttempt';
 
 type Props = { action: 'export' | 'restore'; icon: IconName; attempt: Attempt };
@@ -13,7 +12,6 @@ type Props = { action: 'export' | 'restore'; icon: IconName; attempt: Attempt };
 /** Starts an attempt, shows that it is under way, and explains it if it goes wrong. */
 export function AttemptRow({ action, icon, attempt: { start, busy, problem, dismiss } }: Props) {
   const { t } = useTranslation();
-  const { colours, reducedMotion } = useAppearance();
   return (
     <>
       <Row
@@ -21,9 +19,7 @@ export function AttemptRow({ action, icon, attempt: { start, busy, problem, dism
         detail={t(`backup.${action}.${busy ? 'busy' : 'detail'}`)}
         aria-busy={busy}
         leading={<IconTile icon={icon} />}
-        trailing={
-          busy && !reducedMotion && <ActivityIndicator aria-hidden color={colours.accent} />
-        }
+        trailing={busy && <Spinner />}
         onPress={start}
       />
       {problem !== null && (

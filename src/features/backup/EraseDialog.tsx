@@ -6,6 +6,7 @@ import { Dialog } from '../../components/Dialog';
 import { Hint } from '../../components/Hint';
 import { SwitchRow } from '../../components/SwitchRow';
 import { eraseEverything } from './commands';
+import { RewriteButtons } from './RewriteButtons';
 import { useExport } from './useExport';
 import { useRewrite } from './useRewrite';
 
@@ -16,14 +17,18 @@ export function EraseDialog({ onClose }: Props) {
   // Without the switch, a double tap could open the dialog and erase in one go.
   const [sure, setSure] = useState(false);
   const exporting = useExport();
-  const { start, busy, problem, close } = useRewrite(eraseEverything(), onClose);
+  const rewrite = useRewrite(eraseEverything(), onClose);
 
   return (
-    <Dialog title={t('backup.erase.question')} body={t('backup.erase.body')} onDismiss={close}>
+    <Dialog
+      title={t('backup.erase.question')}
+      body={t('backup.erase.body')}
+      onDismiss={rewrite.close}
+    >
       <Button
         icon="share"
         label={t(exporting.busy ? 'backup.export.busy' : 'backup.erase.exportFirst')}
-        disabled={busy || exporting.busy}
+        disabled={rewrite.busy || exporting.busy}
         onPress={exporting.start}
       />
       {exporting.problem !== null && <Hint announced>{exporting.problem}</Hint>}
@@ -32,18 +37,11 @@ export function EraseDialog({ onClose }: Props) {
           icon="eraser"
           title={t('backup.erase.sure')}
           value={sure}
-          disabled={busy}
+          disabled={rewrite.busy}
           onChange={setSure}
         />
       </Card>
-      {problem !== null && <Hint announced>{problem}</Hint>}
-      <Button
-        kind="careful"
-        label={t(busy ? 'backup.erase.erasing' : 'backup.erase.yes')}
-        disabled={!sure || busy || exporting.busy}
-        onPress={start}
-      />
-      <Button kind="main" label={t('backup.keep')} disabled={busy} onPress={close} />
+      <RewriteButtons action="erase" rewrite={rewrite} disabled={!sure || exporting.busy} />
     </Dialog>
   );
 }

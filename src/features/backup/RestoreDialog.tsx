@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Hint } from '../../components/Hint';
 import { Text } from '../../components/Text';
@@ -8,6 +7,7 @@ import { useAppSelector, useFormats } from '../../store/hooks';
 import type { Backup } from '../../types/backup';
 import { BackupContents } from './BackupContents';
 import { restoreBackup } from './commands';
+import { RewriteButtons } from './RewriteButtons';
 import { useRewrite } from './useRewrite';
 
 type Props = { backup: Backup; onClose: () => void };
@@ -19,25 +19,18 @@ export function RestoreDialog({ backup, onClose }: Props) {
   const stopsSync = [settings, ...backup.tables.settings].some(
     ({ remindersSync }) => remindersSync,
   );
-  const { start, busy, problem, close } = useRewrite(restoreBackup(backup), onClose);
+  const rewrite = useRewrite(restoreBackup(backup), onClose);
 
   return (
     <Dialog
       title={t('backup.restore.question')}
       body={t('backup.restore.made', { day })}
-      onDismiss={close}
+      onDismiss={rewrite.close}
     >
       <BackupContents records={backup.tables} />
       <Text style={styles.warning}>{t('backup.restore.replaces')}</Text>
       {stopsSync && <Hint icon="bell">{t('backup.restore.stopsSync')}</Hint>}
-      {problem !== null && <Hint announced>{problem}</Hint>}
-      <Button
-        kind="careful"
-        label={t(busy ? 'backup.restore.restoring' : 'backup.restore.yes')}
-        disabled={busy}
-        onPress={start}
-      />
-      <Button kind="main" label={t('backup.keep')} disabled={busy} onPress={close} />
+      <RewriteButtons action="restore" rewrite={rewrite} />
     </Dialog>
   );
 }

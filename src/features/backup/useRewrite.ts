@@ -25,3 +25,5 @@ export function useRewrite(command: Command, onClose: () => void) {
   usePreventRemove(attempt.busy, stay);
   return { ...attempt, close: attempt.busy ? stay : onClose };
 }
+
+export type Rewrite = ReturnType<typeof useRewrite>;

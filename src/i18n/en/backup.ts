@@ -25,7 +25,7 @@ export const backup = {
     replaces: "It takes the place of everything that's in Soak now, and that can't be undone.",
     stopsSync: 'Reminders sync will be off afterwards.',
     yes: 'Replace everything',
-    restoring: 'Restoring…',
+    working: 'Restoring…',
     done: 'Your backup is restored. Welcome back.',
   },
   contents: {
@@ -89,7 +89,7 @@ export const backup = {
     exportFirst: 'Export a backup first',
     sure: "I know this can't be undone",
     yes: 'Erase it all',
-    erasing: 'Erasing…',
+    working: 'Erasing…',
     done: 'Everything is erased.',
     tracesLeft:
       "Your planner is erased, but traces may be left in Soak's files. Erase once more to clear them.",
