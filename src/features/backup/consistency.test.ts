@@ -110,14 +110,17 @@ it('accepts whatever using Soak leaves in the database', async () => {
     move: fc.constantFrom(...Object.keys(MOVES)),
     place: fc.nat(20),
     undone: fc.boolean(),
+    tickedElsewhere: fc.option(fc.nat(20), { freq: 2 }),
   });
 
   const property = fc.asyncProperty(
     fc.array(turn, { maxLength: 25, size: 'max' }),
     async (turns) => {
       const planner = await aPlanner({ tasks: [aTask('Gym', { date: MONDAY }), parent, step] });
-      for (const { move, place, undone } of turns) {
+      for (const { move, place, undone, tickedElsewhere } of turns) {
         const outcome = await MOVES[move](planner, taskAt(planner, place));
+        // A tick on a widget or the watch can land between a change and its Undo.
+        if (tickedElsewhere !== null) await MOVES.finish(planner, taskAt(planner, tickedElsewhere));
         if (undone && outcome?.undo) await planner.dispatch(outcome.undo);
       }
 

@@ -42,7 +42,9 @@ export function settleParents(
   const removed = new Set(remove);
   const savedSteps = [...saved.values()].filter((task) => task.parentId !== null);
   const previous = [...saved.keys(), ...removed].flatMap((id) => tasks.get(id) ?? []);
-  const parentIds = new Set([...savedSteps, ...previous].flatMap((task) => task.parentId ?? []));
+  // An Undo can put a parent back as it was before one of its steps was ticked elsewhere.
+  const parentIdOf = (task: Task) => task.parentId ?? (task.isContainer ? task.id : []);
+  const parentIds = new Set([...saved.values(), ...previous].flatMap(parentIdOf));
 
   for (const id of parentIds) {
     const parent = saved.get(id) ?? tasks.get(id);
