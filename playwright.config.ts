@@ -24,7 +24,7 @@ export default defineConfig({
   webServer: process.env.PREVIEW_URL
     ? undefined
     : {
-        command: `npm run -s expo:offline -- serve dev --port ${PORT}`,
+        command: `npm run -s expo:offline -- serve dev/dist --port ${PORT}`,
         port: PORT,
         env: { BROWSER: 'none' },
       },
