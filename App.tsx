@@ -1,5 +1,5 @@
 import './src/i18n';
-import { useState } from 'react';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,13 +13,15 @@ import { Screens } from './src/navigation/Screens';
 import { ServicesContext, type Services } from './src/services/services';
 import { createStore } from './src/store/store';
 
+// Android can mount the app again in the same process, which must not open a second connection.
+const storeFor = lruMemoize((services: Services) => createStore(services, listeners));
+
 type Props = { services: Services };
 
 export function App({ services }: Props) {
-  const [store] = useState(() => createStore(services, listeners));
   return (
     <ServicesContext value={services}>
-      <StoreProvider store={store}>
+      <StoreProvider store={storeFor(services)}>
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <KeyboardProvider>

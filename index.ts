@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Appearance, Platform } from 'react-native';
 import { App } from './App';
 import { phoneClock } from './src/services/clock';
 import { phoneFiles } from './src/services/files';
@@ -18,6 +18,7 @@ import { PhoneTimePicker } from './src/services/timePicker/PhoneTimePicker';
 const services: Services = {
   openDatabase: openPhoneDatabase,
   newId: randomUUID,
+  reportError: console.error,
   clock: phoneClock,
   files: phoneFiles,
   glance: phoneGlance,
@@ -25,6 +26,7 @@ const services: Services = {
   notifications: phoneNotifications,
   reminders: Platform.OS === 'ios' ? phoneReminders : null,
   speech: phoneSpeech,
+  applyTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   isScreenReaderOn: () => AccessibilityInfo.isScreenReaderEnabled(),
   TimePicker: PhoneTimePicker,
 };

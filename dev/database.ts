@@ -8,10 +8,14 @@ import { readMoment } from '../src/store/load';
 import { DEFAULT_SETTINGS } from '../src/types/settings';
 import { largeData } from './data/large';
 import { sampleData } from './data/sample';
+import type { Options } from './options';
 
 /** Each data set has a database of its own, which is filled when it is first opened. */
-export async function openPreviewDatabase(data: string | null, clock: ClockService): Promise<Sql> {
-  if (data !== 'sample' && data !== 'large') return openPhoneDatabase();
+export async function openPreviewDatabase(
+  data: Options['data'],
+  clock: ClockService,
+): Promise<Sql> {
+  if (!data) return openPhoneDatabase();
 
   const sql = await openDatabaseAsync(`soak-${data}.db`);
   const tables = await sql.getAllAsync('SELECT name FROM sqlite_schema');

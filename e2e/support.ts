@@ -10,8 +10,10 @@ export function control(page, name, role = 'button') {
   return page.getByRole(role, { name, exact: true });
 }
 
-export function tap(page, name, role = 'button') {
-  return control(page, name, role).click();
+/** Waits first, as a person would: a tap that follows too soon on the same spot is ignored. */
+export async function tap(page, name, role = 'button') {
+  await page.waitForTimeout(300);
+  await control(page, name, role).click();
 }
 
 export async function centreOf(locator) {

@@ -58,7 +58,7 @@ export function largeData(today: Day, { open = 10_000, finished = 50_000 } = {})
   });
 
   const finishedTasks = Array.from({ length: finished }, (_, index): Task => {
-    const date = cycle(daysPast, index);
+    const date = cycle(daysPast, Math.floor((index / finished) * daysPast.length));
     const completedAt = Date.parse(`${date}T12:00Z`);
     const status = index % 9 === 0 ? 'tried' : 'done';
     return {

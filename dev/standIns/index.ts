@@ -14,10 +14,12 @@ export function createStandIns({ clock, deny }: Options) {
   return {
     files: createFilesStandIn(),
     glance: createGlanceStandIn(),
-    haptics: { tick: nothing, lift: nothing, snap: nothing },
+    haptics: { tick: nothing, lift: nothing, snap: nothing, timeUp: nothing },
     notifications: createNotificationsStandIn({ clock, allowed: !deny.includes('notifications') }),
     reminders: createRemindersStandIn({ clock, allowed: !deny.includes('reminders') }),
     speech: createSpeechStandIn({ allowed: !deny.includes('speech') }),
+    reportError: nothing,
+    applyTheme: nothing,
     isScreenReaderOn: async () => false,
   };
 }

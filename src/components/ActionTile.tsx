@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { themedStyles } from './appearance';
 import { Icon, type IconName } from './Icon';
 import { pickStyles } from './pickStyles';
@@ -19,7 +21,12 @@ export function ActionTile({ icon, label, tone = 'accent', onPress }: Props) {
   );
 }
 
+export function ActionStrip({ children }: { children: ReactNode }) {
+  return <View style={useStyles().strip}>{children}</View>;
+}
+
 const useStyles = themedStyles((colours) => ({
+  strip: { borderRadius: 20, flexDirection: 'row', gap: 2, minHeight: 60, overflow: 'hidden' },
   tile: { alignItems: 'center', flex: 1, gap: 3, padding: 4 },
   accent: { backgroundColor: colours.wash },
   warm: { backgroundColor: colours.warmWash },

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { useServices } from '../services/services';
 import { useAppSelector } from '../store/hooks';
 import { schemes } from '../theme';
 import { AppearanceContext, type Appearance } from './appearance';
@@ -35,6 +36,9 @@ export function AppearanceProvider({ children }: Props) {
   const phoneScheme = useColorScheme();
   const reducedMotion = usePhoneReducedMotion() || ownReducedMotion;
   const dark = (theme === 'system' ? phoneScheme : theme) === 'dark';
+
+  const { applyTheme } = useServices();
+  useEffect(() => applyTheme(theme), [applyTheme, theme]);
 
   const themes = useMemo(() => {
     const appearance = { colours: dark ? schemes.dark : schemes.light, dark, reducedMotion };

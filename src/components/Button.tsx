@@ -14,17 +14,21 @@ const TEXT_COLOURS = {
   careful: 'warm',
 } satisfies Record<string, Colour>;
 
+// Buttons are often pinned, where any larger they would crowd out what they act on.
+const LARGEST_TEXT = 2;
+
 type Props = {
   label: string;
   onPress: () => void;
   /** A screen has one main button. Link and quiet are bare text; careful is for deleting. */
   kind?: keyof typeof TEXT_COLOURS;
   icon?: IconName;
+  repeats?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-export function Button({ label, onPress, kind = 'plain', icon, disabled, style }: Props) {
+export function Button({ label, onPress, kind = 'plain', icon, repeats, disabled, style }: Props) {
   const styles = useStyles();
   const colour = TEXT_COLOURS[kind];
   const filled = kind === 'main';
@@ -33,12 +37,18 @@ export function Button({ label, onPress, kind = 'plain', icon, disabled, style }
     <Tappable
       label={label}
       onPress={onPress}
+      repeats={repeats}
       disabled={disabled}
       style={[filled && styles.ring, style]}
     >
       <View style={pickStyles(styles, 'face', { filled, outlined })}>
         {icon && <Icon name={icon} colour={kind === 'plain' ? 'accent' : colour} />}
-        <Text variant={filled || outlined ? 'button' : 'row'} colour={colour} centred>
+        <Text
+          variant={filled || outlined ? 'button' : 'row'}
+          colour={colour}
+          centred
+          maxFontSizeMultiplier={LARGEST_TEXT}
+        >
           {label}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles } from './appearance';
 import { Icon, type IconName } from './Icon';
 import { pickStyles } from './pickStyles';
@@ -29,6 +29,7 @@ export function Chip({
   style,
 }: Props) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const glyph = selected ? 'check' : icon;
   const choiceRole = multiple ? 'checkbox' : 'radio';
   return (
@@ -39,7 +40,7 @@ export function Chip({
       onPress={onPress}
       style={[pickStyles(styles, 'chip', { selected }), style]}
     >
-      {glyph && <Icon name={glyph} size={16} />}
+      {glyph && <Icon name={glyph} size={16 * Math.min(fontScale, 2)} />}
       <Text variant="chip" colour={selected ? 'accent' : 'text'}>
         {label}
       </Text>

@@ -1,8 +1,9 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
-import { t } from '../i18n';
 import { metrics } from '../theme';
+import { announce } from './announce';
 import { themedStyles } from './appearance';
 import { Text } from './Text';
 
@@ -26,12 +27,13 @@ type Props = { title: string; body?: string; onDismiss: () => void; children: Re
 
 /** Open for as long as it is mounted. The phone's own alerts would turn a delete red. */
 export function Dialog({ title, body, onDismiss, children }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const setCovered = use(CoverContext);
 
   useEffect(() => {
     Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(title);
+    announce(title);
     setCovered(true);
     return () => setCovered(false);
   }, [setCovered, title]);

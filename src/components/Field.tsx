@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { useState, type Ref } from 'react';
 import {
   useController,
   type Control,
@@ -32,6 +32,7 @@ export function Field({ label, look = 'boxed', message, style, ...input }: Field
         aria-label={label}
         keyboardAppearance={dark ? 'dark' : 'light'}
         placeholderTextColor={colours.soft}
+        selectionColor={`${colours.accent}99`}
         cursorColor={colours.accent}
         selectionHandleColor={colours.accent}
         style={[pickStyles(styles, 'input', look, { tall: input.multiline }), style]}
@@ -41,6 +42,8 @@ export function Field({ label, look = 'boxed', message, style, ...input }: Field
     </View>
   );
 }
+
+const LONGEST_ON_ONE_LINE = 32;
 
 type FormFieldProps<Values extends FieldValues> = FieldProps & {
   control: Control<Values>;
@@ -56,10 +59,13 @@ export function FormField<Values extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  // A long title that is opened for editing wraps, so that all of it can be read.
+  const [wraps] = useState(value.length > LONGEST_ON_ONE_LINE);
   return (
     <Field
       ref={ref}
       value={value}
+      multiline={wraps}
       onChangeText={onChange}
       onBlur={onBlur}
       message={fieldState.error?.message}

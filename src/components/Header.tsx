@@ -6,15 +6,28 @@ import { RoundButton } from './RoundButton';
 import { Text } from './Text';
 import { useClose } from './useClose';
 
+// A header is pinned, so it has to leave room for the list under it.
+const LARGEST_TEXT = 1.5;
+
 type TabHeaderProps = { title: string; above?: string; below?: string; action?: ReactNode };
 
 export function TabHeader({ title, above, below, action }: TabHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.words}>
-        {above ? <Text variant="detail">{above}</Text> : null}
-        <Text variant="title">{title}</Text>
-        {below ? <Text variant="detail">{below}</Text> : null}
+        {above ? (
+          <Text variant="detail" maxFontSizeMultiplier={LARGEST_TEXT}>
+            {above}
+          </Text>
+        ) : null}
+        <Text variant="title" maxFontSizeMultiplier={LARGEST_TEXT}>
+          {title}
+        </Text>
+        {below ? (
+          <Text variant="detail" maxFontSizeMultiplier={LARGEST_TEXT}>
+            {below}
+          </Text>
+        ) : null}
       </View>
       {action}
     </View>

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { metrics } from '../theme';
+import { announce } from './announce';
 import { themedStyles } from './appearance';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -17,7 +18,7 @@ export function Hint({ children, icon = 'feather', announced }: Props) {
   const styles = useStyles();
 
   useEffect(() => {
-    if (announced) AccessibilityInfo.announceForAccessibility(children);
+    if (announced) announce(children);
   }, [announced, children]);
 
   return (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../utils/formats';
+import { announce } from './announce';
 import { Card } from './Card';
 import { Chip, ChipRow } from './Chip';
 import { RoundButton } from './RoundButton';
@@ -19,6 +20,12 @@ type Props = {
 /** Common lengths in one tap, and any other in steps of five minutes. */
 export function MinutesPicker({ value, onChange, presets, min, max }: Props) {
   const { t } = useTranslation();
+
+  function step(minutes: number) {
+    onChange(minutes);
+    announce(formatDuration(minutes));
+  }
+
   return (
     <View style={styles.stack}>
       {presets && (
@@ -36,20 +43,20 @@ export function MinutesPicker({ value, onChange, presets, min, max }: Props) {
       <Card style={styles.stepper}>
         <RoundButton
           kind="bare"
+          repeats
           icon="minus"
           label={t('form.shorter')}
           disabled={value <= min}
-          onPress={() => onChange(Math.max(min, value - STEP))}
+          onPress={() => step(Math.max(min, value - STEP))}
         />
-        <Text variant="row" aria-live="polite">
-          {formatDuration(value)}
-        </Text>
+        <Text variant="row">{formatDuration(value)}</Text>
         <RoundButton
           kind="bare"
+          repeats
           icon="plus"
           label={t('form.longer')}
           disabled={value >= max}
-          onPress={() => onChange(Math.min(max, value + STEP))}
+          onPress={() => step(Math.min(max, value + STEP))}
         />
       </Card>
     </View>

@@ -95,6 +95,7 @@ export function MonthCalendar({
       <View style={styles.heading}>
         <RoundButton
           kind="bare"
+          repeats
           icon="chevronLeft"
           label={t('time.previousMonth')}
           disabled={isOutOfRange(shiftDay(month, -1))}
@@ -105,6 +106,7 @@ export function MonthCalendar({
         </Text>
         <RoundButton
           kind="bare"
+          repeats
           icon="chevronRight"
           label={t('time.nextMonth')}
           disabled={isOutOfRange(nextMonth)}

@@ -5,24 +5,25 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { metrics, schemes } from '../theme';
 import { AppearanceContext, useAppearance } from './appearance';
 import { Button } from './Button';
-import { column } from './column';
+import { column, useIsInTabs } from './column';
 import { useNotice, useNotify } from './notices';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
 
-/** What a screen leaves free at its end, so that a notice never covers its last control. */
+/** What a list leaves free at its end, so that a notice does not cover its last row. */
 export const ROOM_FOR_NOTICE = 80;
 
-type Props = { style?: StyleProp<ViewStyle> };
+type Props = { lines?: number; style?: StyleProp<ViewStyle> };
 
 /** Every frame has one, since iOS draws a modal over anything at the root. The one in front shows. */
-export function NoticeBar({ style }: Props) {
+export function NoticeBar({ lines, style }: Props) {
   const { t } = useTranslation();
   const appearance = useAppearance();
   const focused = useIsFocused();
   const notify = useNotify();
   const notice = useNotice();
-  const [fromBeforeThisScreen] = useState(notice);
+  // A notice follows the user from tab to tab, but not into a form or a sheet.
+  const [fromBeforeThisScreen] = useState(useIsInTabs() ? null : notice);
   if (!focused || !notice || notice === fromBeforeThisScreen) return null;
   const { message, action } = notice;
 
@@ -35,7 +36,12 @@ export function NoticeBar({ style }: Props) {
     <AppearanceContext value={{ ...appearance, colours: schemes.dark, dark: true }}>
       <View style={[styles.frame, style]}>
         <View style={styles.bar}>
-          <Text variant="chip" numberOfLines={4} style={styles.message}>
+          <Text
+            variant="chip"
+            numberOfLines={lines}
+            maxFontSizeMultiplier={1.5}
+            style={styles.message}
+          >
             {message}
           </Text>
           {action && <Button kind="link" label={action.label} onPress={act} />}

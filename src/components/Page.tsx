@@ -1,6 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { metrics } from '../theme';
 import { themedStyles } from './appearance';
@@ -15,16 +19,27 @@ type Props = {
   footer?: ReactNode;
   /** False for a body that scrolls by itself. It then sets its own margins and bottom clearance. */
   scrolls?: boolean;
+  /** When this changes, the body starts afresh from its top. */
+  topKey?: string;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 };
 
 /** The frame of every screen. It owns the insets, the keyboard, scrolling and the notice bar. */
-export function Page({ backdrop, header, footer, scrolls = true, children }: Props) {
+export function Page({
+  backdrop,
+  header,
+  footer,
+  scrolls = true,
+  topKey,
+  scrollRef,
+  children,
+}: Props) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const clearance = useBottomClearance();
-  const [footerHeight, setFooterHeight] = useState(0);
-  const covered = footer ? footerHeight : clearance;
+  const [dockHeight, setDockHeight] = useState(0);
+  const covered = Math.max(dockHeight, clearance);
 
   return (
     <View
@@ -37,6 +52,8 @@ export function Page({ backdrop, header, footer, scrolls = true, children }: Pro
       {header && <View style={styles.header}>{header}</View>}
       {scrolls ? (
         <KeyboardAwareScrollView
+          key={topKey}
+          ref={scrollRef}
           bottomOffset={covered + metrics.margin}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.body, { paddingBottom: covered + metrics.gap }]}
@@ -46,16 +63,13 @@ export function Page({ backdrop, header, footer, scrolls = true, children }: Pro
       ) : (
         <View style={styles.ownBody}>{children}</View>
       )}
-      <KeyboardStickyView offset={{ opened: clearance - metrics.gap }} style={styles.dock}>
+      <KeyboardStickyView
+        offset={{ opened: clearance - metrics.gap }}
+        onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)}
+        style={styles.dock}
+      >
         <NoticeBar style={!footer && { marginBottom: clearance }} />
-        {footer && (
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: clearance }]}
-          >
-            {footer}
-          </View>
-        )}
+        {footer && <View style={[styles.footer, { paddingBottom: clearance }]}>{footer}</View>}
       </KeyboardStickyView>
     </View>
   );

@@ -18,15 +18,25 @@ type Props = {
   icon?: IconName;
   /** A drawing in place of the icon. */
   children?: ReactNode;
+  repeats?: boolean;
   disabled?: boolean;
 };
 
-export function RoundButton({ label, onPress, kind = 'plain', icon, children, disabled }: Props) {
+export function RoundButton({
+  label,
+  onPress,
+  kind = 'plain',
+  icon,
+  children,
+  repeats,
+  disabled,
+}: Props) {
   const styles = useStyles();
   return (
     <Tappable
       label={label}
       onPress={onPress}
+      repeats={repeats}
       disabled={disabled}
       style={pickStyles(styles, 'round', { ring: kind === 'main', outlined: kind === 'plain' })}
     >

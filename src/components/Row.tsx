@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { metrics } from '../theme';
+import { joinDetails } from '../utils/formats';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useIsTextLarge } from './useIsTextLarge';
@@ -40,11 +41,12 @@ export function Row({
   return onPress ? (
     <Tappable
       label={title}
-      accessibilityHint={detail}
+
       disabled={disabled}
       onPress={onPress}
       style={styles.row}
       {...accessibility}
+      aria-valuetext={joinDetails(detail, accessibility['aria-valuetext'])}
     >
       {content}
     </Tappable>

@@ -4,14 +4,19 @@ import { Button } from './Button';
 import { Hint } from './Hint';
 import type { Saving } from './useSave';
 
-type Props = { label: string; saving: Saving };
+type Props = { label: string; saving: Saving; disabled?: boolean };
 
-export function SaveButton({ label, saving: { save, notSaved } }: Props) {
+export function SaveButton({ label, saving: { save, notSaved }, disabled }: Props) {
   const { t } = useTranslation();
   return (
     <View style={styles.stack}>
       {notSaved && <Hint announced>{t('form.notSaved')}</Hint>}
-      <Button kind="main" label={notSaved ? t('common.tryAgain') : label} onPress={save} />
+      <Button
+        kind="main"
+        label={notSaved ? t('common.tryAgain') : label}
+        disabled={disabled}
+        onPress={save}
+      />
     </View>
   );
 }

@@ -18,6 +18,7 @@ import { NoticeBar } from './NoticeBar';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
 import { useClose } from './useClose';
+import { useIsTextLarge } from './useIsTextLarge';
 
 const RISE = 120;
 const PULL_TO_CLOSE = 80;
@@ -31,6 +32,8 @@ export function Sheet({ title, above, footer, children }: Props) {
   const close = useClose();
   const { top } = useSafeAreaInsets();
   const clearance = useBottomClearance();
+  // Large words would leave no room under a pinned header.
+  const wordsScroll = useIsTextLarge();
   const { reducedMotion } = useAppearance();
 
   const drop = useSharedValue(reducedMotion ? 0 : RISE);
@@ -48,8 +51,21 @@ export function Sheet({ title, above, footer, children }: Props) {
       drop.set(reducedMotion ? 0 : withTiming(0));
     });
 
+  const words = (
+    <View style={styles.words}>
+      {above ? <Text variant="detail">{above}</Text> : null}
+      <Text variant="heading" numberOfLines={3}>
+        {title}
+      </Text>
+    </View>
+  );
+
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={metrics.gap - clearance}
+      style={styles.scrim}
+    >
       <Pressable
         aria-hidden
         accessible={false}
@@ -58,20 +74,15 @@ export function Sheet({ title, above, footer, children }: Props) {
         style={StyleSheet.absoluteFill}
       />
       <View
-        aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={close}
         style={[styles.room, { paddingTop: top + metrics.gap }]}
       >
-        <NoticeBar />
+        <NoticeBar lines={2} />
         <Animated.View style={[styles.panel, { paddingBottom: clearance }, dropStyle]}>
           <GestureDetector gesture={pull}>
             <View style={styles.header}>
-              <View style={styles.words}>
-                {above ? <Text variant="detail">{above}</Text> : null}
-                <Text variant="heading" numberOfLines={3}>
-                  {title}
-                </Text>
-              </View>
+              {!wordsScroll && words}
               <RoundButton icon="close" label={t('common.close')} onPress={close} />
             </View>
           </GestureDetector>
@@ -80,6 +91,7 @@ export function Sheet({ title, above, footer, children }: Props) {
             alwaysBounceVertical={false}
             contentContainerStyle={styles.body}
           >
+            {wordsScroll && words}
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
@@ -107,10 +119,11 @@ const useStyles = themedStyles((colours) => ({
     alignItems: 'center',
     flexDirection: 'row',
     gap: metrics.gap,
+    justifyContent: 'flex-end',
     padding: metrics.margin,
     paddingBottom: metrics.gap,
   },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
   body: { gap: metrics.gap, paddingHorizontal: metrics.margin },
   footer: { gap: 4, paddingHorizontal: metrics.margin, paddingTop: metrics.gap },
 }));

@@ -3,33 +3,39 @@ import {
   Pressable,
   StyleSheet,
   type GestureResponderEvent,
-  type NativeTouchEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { metrics } from '../theme';
 import { pickStyles } from './pickStyles';
+import { isMeant, touchOf, type Touch } from './taps';
 
 type Props = Omit<PressableProps, 'style' | 'disabled' | 'onPress' | 'onPressIn'> & {
   /** What a screen reader calls it. */
   label: string;
   onPress: () => void;
+  /** For a control that is meant to be tapped quickly again and again, such as a stepper. */
+  repeats?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-/** The base of every control: named, big enough for a thumb, and visibly pressed. */
-export function Tappable({ label, role = 'button', onPress, disabled, style, ...rest }: Props) {
-  const start = useRef<NativeTouchEvent>(null);
+/** The base of every control: named, big enough for a thumb, visibly pressed, and deaf to slips. */
+export function Tappable({
+  label,
+  role = 'button',
+  onPress,
+  repeats,
+  disabled,
+  style,
+  ...rest
+}: Props) {
+  const down = useRef<Touch>(null);
 
-  // A finger that travelled was swiping or dragging the row, not tapping it.
-  function press(event?: GestureResponderEvent) {
-    const [from, to] = [start.current, event?.nativeEvent];
-    start.current = null;
-    const travelled =
-      from && to && Math.hypot(to.pageX - from.pageX, to.pageY - from.pageY) > metrics.target;
-    if (!travelled) onPress();
+  function press(event: GestureResponderEvent) {
+    const up = touchOf(event);
+    if (repeats || !down.current || !up || isMeant(down.current, up)) onPress();
   }
 
   return (
@@ -37,7 +43,7 @@ export function Tappable({ label, role = 'button', onPress, disabled, style, ...
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPressIn={(event) => (start.current = event.nativeEvent)}
+      onPressIn={(event) => (down.current = touchOf(event))}
       onPress={press}
       style={({ pressed }) => [pickStyles(styles, 'target', { pressed, disabled }), style]}
       {...rest}

@@ -17,3 +17,7 @@ export function useBottomClearance(): number {
   const insets = useSafeAreaInsets();
   return (use(BottomTabBarHeightContext) ?? Math.max(insets.bottom, 8)) + metrics.gap;
 }
+
+export function useIsInTabs(): boolean {
+  return use(BottomTabBarHeightContext) !== undefined;
+}

@@ -1,8 +1,9 @@
+import { addListener, removeListener } from '@reduxjs/toolkit';
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useStore } from 'react-redux';
 import { useServices } from '../services/services';
-import { useAppSelector } from '../store/hooks';
-import { selectToday } from '../store/selectors';
+import { loaded } from '../store/events';
+import { announce } from './announce';
 
 const SHOWN_MS = 8000;
 
@@ -27,7 +28,7 @@ export function NoticeProvider({ children }: Props) {
   const [notice, setNotice] = useState<Notice | null>(null);
   const notify = useCallback((next: Notice | null) => {
     setNotice(next);
-    if (next) AccessibilityInfo.announceForAccessibility(next.message);
+    if (next) announce(next.message);
   }, []);
 
   const { isScreenReaderOn } = useServices();
@@ -40,13 +41,13 @@ export function NoticeProvider({ children }: Props) {
     return () => clearTimeout(timer);
   }, [notice, isScreenReaderOn]);
 
-  // An Undo that was left on screen overnight ends with its day.
-  const today = useAppSelector(selectToday);
-  const [shownOn, setShownOn] = useState(today);
-  if (shownOn !== today) {
-    setShownOn(today);
-    setNotice(null);
-  }
+  // An Undo that was left on screen ends with its day, or when the records are replaced.
+  const store = useStore();
+  useEffect(() => {
+    const onReload = { actionCreator: loaded, effect: () => setNotice(null) };
+    store.dispatch(addListener(onReload));
+    return () => void store.dispatch(removeListener(onReload));
+  }, [store]);
 
   return (
     <NotifyContext value={notify}>

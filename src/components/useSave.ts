@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useAppDispatch } from '../store/hooks';
 import type { Command } from '../store/store';
 import { useNotify } from './notices';
+import { useOneAtATime } from './useOneAtATime';
 import { runAndTell } from './useRun';
 
 export type Saving = { save: () => void; notSaved: boolean };
@@ -17,7 +19,6 @@ export function useSave<Values extends FieldValues>(
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const notify = useNotify();
-  const busy = useRef(false);
   const [notSaved, setNotSaved] = useState(false);
 
   async function write(values: Values) {
@@ -31,12 +32,10 @@ export function useSave<Values extends FieldValues>(
     onSaved(values);
   }
 
-  async function save() {
-    if (busy.current || !navigation.isFocused()) return;
-    busy.current = true;
-    await form.handleSubmit(write)();
-    busy.current = false;
-  }
+  const save = useOneAtATime(async () => {
+    // The keyboard could hide a message about what is wrong.
+    if (navigation.isFocused()) await form.handleSubmit(write, Keyboard.dismiss)();
+  });
 
   return { save, notSaved };
 }

@@ -8,7 +8,10 @@ export type Database = {
 };
 
 /** One connection and one queue: expo-sqlite lets overlapping transactions undo each other. */
-export function createDatabase(open: () => Promise<Sql>): Database {
+export function createDatabase(
+  open: () => Promise<Sql>,
+  onError?: (error: unknown) => void,
+): Database {
   const mutex = new Mutex();
   let connection: Sql | undefined;
   let migrated = false;
@@ -28,5 +31,14 @@ export function createDatabase(open: () => Promise<Sql>): Database {
     return connection;
   }
 
-  return { queue: (work) => mutex.runExclusive(async () => work(await connect())) };
+  async function queue<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    try {
+      return await mutex.runExclusive(async () => work(await connect()));
+    } catch (error) {
+      onError?.(error);
+      throw error;
+    }
+  }
+
+  return { queue };
 }

@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { inSentence } from '../utils/text';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -19,5 +20,7 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** For code outside components, which use `useTranslation`. */
+i18n.services.formatter?.add('brief', inSentence);
+
+/** For code that cannot call `useTranslation`. */
 export const { t } = i18n;

@@ -43,6 +43,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       <Tappable
         key={route.key}
         role="tab"
+        accessibilityHint={t('tabs.position', { number: index + 1, total: state.routes.length })}
         aria-selected={current}
         label={t(`tabs.${name}`)}
         accessibilityShowsLargeContentViewer
@@ -70,7 +71,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, 8) + 4 }]}
     >
       <View style={styles.pill}>
-        <View style={styles.backing}>
+        <View style={pickStyles(styles, 'backing', { outlined: dark })}>
           {FROSTED && (
             <BlurView
               tint={dark ? 'dark' : 'light'}
@@ -122,6 +123,8 @@ const useStyles = themedStyles((colours) => ({
     borderWidth: 1,
     overflow: 'hidden',
   },
+  // In the dark a shadow cannot part the bar from the cards under it.
+  outlined: { borderColor: `${colours.outline}80` },
   tab: { alignItems: 'center', flex: 1, gap: 2, paddingTop: 8 },
   name: { fontSize: 12 },
   marker: { borderRadius: 2, height: 3, width: 16 },

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useAppearance } from '../components/appearance';
 import { ConfirmProvider } from '../components/confirm';
 import { DialogHost } from '../components/Dialog';
-import { selectCurrentSession } from '../features/focus/selectors';
+import { selectIsFocusing } from '../features/focus/selectors';
 import { BreakDownSheet } from '../screens/BreakDownSheet';
 import { CheckInScreen } from '../screens/CheckInScreen';
 import { FocusScreen } from '../screens/FocusScreen';
@@ -41,6 +41,9 @@ const SHEET = {
   contentStyle: { backgroundColor: 'transparent' },
 } as const;
 
+// An alert can open a second task over the first one's form, so each task gets its own screen.
+const byTask = ({ params }: { params: { taskId: string } }) => params.taskId;
+
 function withDialogs({ children }: { children: ReactNode }) {
   return (
     <DialogHost>
@@ -52,7 +55,7 @@ function withDialogs({ children }: { children: ReactNode }) {
 export function Screens() {
   const { reducedMotion } = useAppearance();
   const welcomed = useAppSelector((state) => state.settings.welcomed);
-  const focusing = useAppSelector((state) => selectCurrentSession(state) !== undefined);
+  const focusing = useAppSelector(selectIsFocusing);
 
   return (
     <NavigationContainer theme={useTheme()} initialState={focusing ? IN_FOCUS : undefined}>
@@ -69,7 +72,7 @@ export function Screens() {
             <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
               <Stack.Screen name="CheckIn" component={CheckInScreen} />
               <Stack.Screen name="NewTask" component={NewTaskScreen} />
-              <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+              <Stack.Screen name="TaskEditor" component={TaskEditorScreen} getId={byTask} />
               <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
               <Stack.Screen name="Ramble" component={RambleScreen} />
               <Stack.Screen name="FocusSetup" component={FocusSetupScreen} />
@@ -79,13 +82,17 @@ export function Screens() {
             </Stack.Group>
             <Stack.Group screenOptions={SHEET}>
               <Stack.Screen name="QuickAdd" component={QuickAddSheet} />
-              <Stack.Screen name="TaskMenu" component={TaskMenuSheet} />
-              <Stack.Screen name="Plan" component={PlanSheet} />
+              <Stack.Screen name="TaskMenu" component={TaskMenuSheet} getId={byTask} />
+              <Stack.Screen
+                name="Plan"
+                component={PlanSheet}
+                getId={({ params }) => params.taskIds.join()}
+              />
               <Stack.Screen name="PickForMe" component={PickForMeSheet} />
               <Stack.Screen name="Lighten" component={LightenSheet} />
               <Stack.Screen name="MakeSmaller" component={MakeSmallerSheet} />
-              <Stack.Screen name="MakeGentle" component={MakeGentleSheet} />
-              <Stack.Screen name="BreakDown" component={BreakDownSheet} />
+              <Stack.Screen name="MakeGentle" component={MakeGentleSheet} getId={byTask} />
+              <Stack.Screen name="BreakDown" component={BreakDownSheet} getId={byTask} />
             </Stack.Group>
           </>
         ) : (

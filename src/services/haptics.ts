@@ -1,4 +1,4 @@
-import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, selectionAsync } from 'expo-haptics';
 
 export type HapticsService = {
   /** A fruit was earned. */
@@ -7,6 +7,8 @@ export type HapticsService = {
   lift(): void;
   /** A drag reached a new place to drop. */
   snap(): void;
+  /** A focus run reached its end. */
+  timeUp(): void;
 };
 
 /** A phone that cannot vibrate rejects, and nothing should wait for one that can. */
@@ -18,4 +20,5 @@ export const phoneHaptics: HapticsService = {
   tick: () => feel(impactAsync(ImpactFeedbackStyle.Light)),
   lift: () => feel(impactAsync(ImpactFeedbackStyle.Medium)),
   snap: () => feel(selectionAsync()),
+  timeUp: () => feel(notificationAsync()),
 };

@@ -1,5 +1,6 @@
 import { createContext, use, type ComponentType } from 'react';
 import type { Sql } from '../db/sql';
+import type { Settings } from '../types/settings';
 import type { Time } from '../types/time';
 import type { ClockService } from './clock';
 import type { FilesService } from './files';
@@ -20,6 +21,8 @@ export type TimePickerProps = {
 export type Services = {
   openDatabase: () => Promise<Sql>;
   newId: () => string;
+  /** Puts an error in the device's log. It goes nowhere else. */
+  reportError: (error: unknown) => void;
   clock: ClockService;
   files: FilesService;
   glance: GlanceService;
@@ -28,6 +31,8 @@ export type Services = {
   /** Only iOS has a reminders app. */
   reminders: RemindersService | null;
   speech: SpeechService;
+  /** Makes the phone's own pickers and menus follow Soak's theme. */
+  applyTheme: (theme: Settings['theme']) => void;
   isScreenReaderOn: () => Promise<boolean>;
   TimePicker: ComponentType<TimePickerProps>;
 };

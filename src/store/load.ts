@@ -35,14 +35,18 @@ async function readRecords(sql: Sql, today: Day, openTasks: Task[]) {
   };
 }
 
-/** Fills the store. It takes the connection so that a caller can write and load in one turn. */
-export function loadFrom(sql: Sql): Thunk {
-  return async (dispatch, _, { clock }) => {
-    const settings = await readSettings(sql);
-    const now = readMoment(clock, settings);
-    const records = await readRecords(sql, now.today, await readOpenTasks(sql));
-    dispatch(loaded({ now, settings, records }));
-  };
+/** All that the store starts from, ready for the `loaded` event. */
+export async function readForStore(sql: Sql, clock: ClockService) {
+  const settings = await readSettings(sql);
+  const now = readMoment(clock, settings);
+  return { now, settings, records: await readRecords(sql, now.today, await readOpenTasks(sql)) };
+}
+
+export function load(): Thunk {
+  return (dispatch, _, { db, clock }) =>
+    db.queue(async (sql) => {
+      dispatch(loaded(await readForStore(sql, clock)));
+    });
 }
 
 /** Reads the clock, and on a new planner day loads the days around it. */

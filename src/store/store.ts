@@ -27,7 +27,8 @@ export type Command = Thunk<Outcome | undefined> | Thunk;
 export type Listener = (startListening: TypedStartListening<State, Dispatch, Environment>) => void;
 
 export function createStore(services: Services, listeners: Listener[]) {
-  const environment: Environment = { ...services, db: createDatabase(services.openDatabase) };
+  const db = createDatabase(services.openDatabase, services.reportError);
+  const environment: Environment = { ...services, db };
   const listening = createListenerMiddleware<State, Dispatch, Environment>({ extra: environment });
   for (const listener of listeners) listener(listening.startListening);
 

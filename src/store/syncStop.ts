@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type SyncStopReason = 'refused' | 'listGone';
+type SyncStopReason = 'refused' | 'listGone';
 
 /** Why Reminders sync turned itself off, kept until the user has been told. */
 export const {

@@ -37,7 +37,6 @@ export const taskSchema = z.object({
 });
 
 export type Task = z.infer<typeof taskSchema>;
-export type Effort = Task['effort'];
 /** The two ways to earn a fruit. */
 export type Finish = 'done' | 'tried';
 export type Plan = Pick<Task, 'date' | 'startTime'>;

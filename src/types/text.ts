@@ -16,7 +16,9 @@ function textUpTo(limit: number) {
     );
 }
 
-export const titleOrBlankSchema = textUpTo(TITLE_LIMIT);
+export const titleOrBlankSchema = textUpTo(TITLE_LIMIT).transform((title) =>
+  title.replace(/[\r\n]+/g, ' '),
+);
 export const titleSchema = titleOrBlankSchema.refine(
   (title) => title !== '',
   t('form.titleNeeded'),

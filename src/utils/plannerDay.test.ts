@@ -50,6 +50,11 @@ describe('a chosen time', () => {
     expect(plan.date).toBe('2027-01-12');
   });
 
+  it('means the coming daytime when it is set after midnight for Today', () => {
+    const plan = resolvePlan({ date: '2027-01-11', startTime: '09:00' }, at('2027-01-12', '01:00'));
+    expect(plan.date).toBe('2027-01-12');
+  });
+
   it('stays on any other date that it is given', () => {
     const plan = resolvePlan({ date: '2027-01-15', startTime: '03:00' }, at('2027-01-11', '09:00'));
     expect(plan.date).toBe('2027-01-15');

@@ -19,12 +19,24 @@ export function momentAt(instant: Instant, timeZone: string, dayStartHour: numbe
   return { ...wallClock, instant, timeZone, dayStartHour, today };
 }
 
-/** Gives a chosen time its date: 01:00 "today" is tonight, and a time alone is on today's date. */
+/**
+ * Dates a time that was chosen for Today or for no day. The small hours mean tonight, and after
+ * midnight a daytime hour means the one to come.
+ */
 export function resolvePlan({ date, startTime }: Plan, now: Moment): Plan {
-  if (startTime === null) return { date, startTime };
-  const meansTonight =
-    isSmallHours(startTime, now.dayStartHour) && (date ?? now.today) === now.today;
-  return { date: meansTonight ? shiftDay(now.today, 1) : (date ?? now.date), startTime };
+  if (startTime === null || (date ?? now.today) !== now.today) return { date, startTime };
+  return {
+    date: isSmallHours(startTime, now.dayStartHour) ? shiftDay(now.today, 1) : now.date,
+    startTime,
+  };
+}
+
+/** A test for whether a plan is on a day's date, or in the night that follows it. */
+export function isPlannedFor(day: Day, dayStartHour: number): (plan: Plan) => boolean {
+  const nextDay = shiftDay(day, 1);
+  return ({ date, startTime }) =>
+    date === day ||
+    (date === nextDay && startTime !== null && isSmallHours(startTime, dayStartHour));
 }
 
 export function isStillAhead({ date, startTime }: Plan, now: WallClock): boolean {

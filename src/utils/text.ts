@@ -16,3 +16,12 @@ export function cutToFit(text: string, limit: number): string {
   }
   return kept.trimEnd();
 }
+
+const BRIEF_LIMIT = 48;
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+
+/** A title as a message quotes it: short enough to leave room, and unable to turn the sentence round. */
+export function inSentence(title: string): string {
+  const brief = textLength(title) > BRIEF_LIMIT ? `${cutToFit(title, BRIEF_LIMIT)}…` : title;
+  return RIGHT_TO_LEFT.test(brief) ? `\u2068${brief}\u2069` : brief;
+}

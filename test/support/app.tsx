@@ -47,8 +47,8 @@ export async function pressEnter(label) {
   await settle();
 }
 
-export async function pickTime(time) {
-  await tap('Pick a time', 'radio');
+export async function pickTime(time, chip = 'Pick a time') {
+  await tap(chip, 'radio');
   await type('Time', time);
   await tap('Set time');
 }

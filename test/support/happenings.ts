@@ -16,7 +16,7 @@ import {
 import { shiftDay } from '../../src/utils/days';
 import { resolvePlan } from '../../src/utils/plannerDay';
 import { aPlanner, launchOn } from './planner';
-import { aFamily, aTask, MONDAY } from './records';
+import { aFamily, aTask, MONDAY, TUESDAY } from './records';
 
 const HOUR_MS = 3_600_000;
 
@@ -43,9 +43,9 @@ const anyHappening = fc.oneof(
   happening('bringBack'),
   happening('didAlready', { which }),
   happening('undo'),
-  happening('restart'),
+  happening('restart', { hours: fc.constantFrom(0, 18, 48) }),
   happening('dayStart', { hour: fc.nat(6) }),
-  happening('clock', { hours: fc.constantFrom(1, 16, 19, 24, 24 * 15) }),
+  happening('clock', { hours: fc.constantFrom(1, 6, 18, 24, 24 * 15) }),
   happening('clock', { hours: fc.constantFrom(24, -24, 24 * 365, -24 * 365) }),
   happening('zone', {
     zone: fc.constantFrom('Pacific/Auckland', 'America/Winnipeg', 'Asia/Kathmandu'),
@@ -78,7 +78,11 @@ function commandFor(event, { tasks, now }) {
     split: () => breakDown(task, ['First', 'Second']),
     adopt: () => editTask(task, { parentId: pick(event.other).id }),
     tick: () => finishTask(task, event.status),
-    reopen: () => reopenTask(task),
+    reopen: () =>
+      reopenTask(
+        tasks.find(({ finishedOn, isContainer }) => finishedOn === now.today && !isContainer) ??
+          task,
+      ),
     toTop: () => moveToTop(task),
     remove: () => (event.gently ? letTasksGo([task]) : deleteTask(task)),
     bringBack: bringThemBack,
@@ -90,6 +94,7 @@ function commandFor(event, { tasks, now }) {
 
 async function live(life, check) {
   let planner = await aPlanner({
+    now: `${TUESDAY}T03:00`,
     tasks: [
       aTask('Call', { date: MONDAY, startTime: '15:00', reminderOn: true }),
       ...aFamily('Studio', ['Bins', 'Floor'], { date: MONDAY }),
@@ -101,9 +106,12 @@ async function live(life, check) {
   for (const [event, diskFull] of life) {
     const before = await phone.stored('tasks');
     if (diskFull) phone.sqlite.breakWrites();
-    if (event.kind === 'clock') phone.clock.advance(event.hours * HOUR_MS);
+    if (event.hours) phone.clock.advance(event.hours * HOUR_MS);
     if (event.kind === 'zone') phone.clock.travelTo(event.zone);
     if (event.kind === 'restart') planner = await launchOn(phone);
+
+    // As on screen, an Undo ends with its day.
+    if (event.hours || event.kind === 'restart') undo = undefined;
 
     const command = event.kind === 'undo' ? undo : commandFor(event, planner.getState());
     try {

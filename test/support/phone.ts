@@ -56,7 +56,7 @@ export async function aPhone({
   return {
     ...createStandIns({ clock, deny }),
     clock,
-    haptics: { tick: jest.fn(), lift: jest.fn(), snap: jest.fn() },
+    haptics: { tick: jest.fn(), lift: jest.fn(), snap: jest.fn(), timeUp: jest.fn() },
     newId: () => `id-${++idsMade}`,
     openDatabase: async () => sqlite,
     sqlite,

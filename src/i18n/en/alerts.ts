@@ -14,8 +14,9 @@ export const alerts = {
   off: 'Off',
   onDetail: 'For reminders, routines and the end of a focus run',
   offDetail: 'Soak stays quiet. Tap to allow alerts.',
+  needed:
+    'A nudge needs notifications, which are off. Allow them if your phone asks, or in Settings.',
   refused: "Alerts are off in your phone's settings. Everything else works without them.",
-  openSettings: 'Open phone settings',
   exactTitle: 'Ring right on time',
   exactDetail: 'Your phone may hold alerts back a while. Tap to allow “Alarms & reminders”.',
 } as const;

@@ -1,7 +1,7 @@
 export const basket = {
   canWait: 'Everything here can wait.',
   search: 'Search or add a task',
-  add: 'Add “{{title}}”',
+  add: 'Add “{{title, brief}}”',
   noMatch: 'Nothing in your basket is like that.',
   quick: 'Quick',
   groups: {
@@ -11,7 +11,6 @@ export const basket = {
     timed: 'Already planned',
     offers: 'Worth another go?',
   },
-  showMore: 'Show more',
   moveToToday: 'Move {{title}} to Today',
   emptyTitle: 'Your basket is empty',
   emptyBody: 'Anything you add can wait here for as long as it likes.',
@@ -34,8 +33,8 @@ export const basket = {
     yesTo: 'Another go: {{title}}',
     no: 'That was enough',
     noTo: 'That was enough: {{title}}',
-    taken: '“{{title}}” is in your basket for another go.',
-    declined: 'That was enough for “{{title}}”.',
+    taken: '“{{title, brief}}” is open for another go.',
+    declined: 'That was enough for “{{title, brief}}”.',
   },
   pick: {
     title: 'Pick for me',
@@ -50,7 +49,7 @@ export const basket = {
       lightAndQuick: 'Light and quick',
       quick: 'Over in a few minutes',
       light: 'Easy to begin',
-      cameBack: 'Still fresh in your mind',
+      cameBack: 'One you had in mind',
       tryingCounts: 'Even a try counts',
     },
   },

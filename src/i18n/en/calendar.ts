@@ -2,9 +2,9 @@ export const calendar = {
   views: { day: 'Day', week: 'Week' },
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
-  goToToday: 'Go to today',
+  now: 'Now',
+  goToNow: 'Go to now',
   goToDay: 'Go to a day',
-  anyTime: 'Any time',
   anyTimeOn: 'Any time on {{day}}',
   addOn: 'Add a task on {{day}}',
   addAt: 'Add a task at {{time}} on {{day}}',
@@ -26,5 +26,6 @@ export const calendar = {
     past: 'That day has passed',
     basket: 'Back to basket',
   },
+  resized: '“{{title, brief}}” is now {{length}} long.',
   pastDay: 'That day has passed. Try today or a day to come.',
 } as const;

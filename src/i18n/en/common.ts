@@ -9,6 +9,8 @@ export const common = {
   undo: 'Undo',
   undone: 'Back as it was.',
   dismiss: 'Dismiss',
+  showMore: 'Show more',
+  openSettings: 'Open phone settings',
   tryAgain: 'Try again',
   notSaved: "That didn't save. Nothing has changed.",
   done: 'Done',
@@ -32,6 +34,7 @@ export const form = {
 export const time = {
   today: 'Today',
   tomorrow: 'Tomorrow',
+  anyTime: 'Any time',
   weekend: 'Weekend',
   nextWeek: 'Next week',
   minutes: '{{minutes}} min',
@@ -50,6 +53,7 @@ export const tabs = {
   Calendar: 'Calendar',
   More: 'More',
   add: 'Add a task',
+  position: 'Tab {{number}} of {{total}}',
 } as const;
 
 export const trouble = {

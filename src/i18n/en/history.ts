@@ -7,7 +7,6 @@ export const history = {
     today: { title: 'Today is still going', detail: 'Whatever you do or try is kept here.' },
     past: { title: 'A quiet day', detail: 'Those belong here too.' },
   },
-  showMore: 'Show more',
   openAgain: 'Back in your plans',
   unreadable: "This month didn't open. Everything in it is still safe.",
 } as const;

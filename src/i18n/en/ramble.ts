@@ -19,7 +19,6 @@ export const ramble = {
     silence: "Didn't catch that — try again or type.",
     interrupted: 'Listening stopped. Your words are still here, so carry on or type.',
   },
-  openSettings: 'Open phone settings',
   download: 'Download the language',
   downloading: 'Your phone is fetching it. Try the microphone again in a little while.',
   notDownloaded: "That didn't download. It needs a connection, just this once.",

@@ -14,8 +14,8 @@ export const routines = {
   total_other: '{{count}} times shown up',
   try: 'I tried',
   tryNamed: 'I tried {{title}}',
-  added: 'Added “{{title}}” to your routines.',
-  deleted: "Deleted “{{title}}”. Any fruit you've earned stays.",
+  added: 'Added “{{title, brief}}” to your routines.',
+  deleted: "Deleted “{{title, brief}}”. Any fruit you've earned stays.",
   editor: {
     editTitle: 'Edit routine',
     title: 'Title',
@@ -27,7 +27,6 @@ export const routines = {
     times: 'How many times',
     timesHint: "Any days you like. It's on Today until you get there, and again from Monday.",
     time: 'Time of day',
-    anyTime: 'Any time',
     timeHint: 'With a time, you get one soft nudge.',
     active: 'Active',
     activeHint: 'Rest it any time. Its total stays.',

@@ -30,4 +30,5 @@ export const settings = {
     inView:
       "Widgets and notifications show task titles. An exported file isn't locked, so anyone who has it can read it.",
   },
+  dayChanged: "That makes it {{day}} for now. Everything you've done is safe.",
 } as const;

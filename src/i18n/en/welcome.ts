@@ -34,5 +34,6 @@ export const welcome = {
     },
   },
   privacy: 'No account. Your planner lives on this phone.',
+  haveBackup: 'I have a backup',
   finish: 'Continue',
 } as const;
