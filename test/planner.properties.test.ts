@@ -1,4 +1,5 @@
 import { selectBasket } from '../src/features/basket/selectors';
+import { blocksOn } from '../src/features/calendar/blocks';
 import { rollOver } from '../src/features/tasks/changeTasks';
 import { stepsListedUnder } from '../src/features/tasks/family';
 import { selectTasks } from '../src/features/tasks/selectors';
@@ -8,16 +9,24 @@ import { launchOn } from './support/planner';
 
 const ids = (tasks) => tasks.map((task) => task.id).sort();
 
+/** The tasks that start a block on the calendar, from today on. */
+function onCalendar(tasks, today) {
+  const days = new Set(tasks.map((task) => task.date).filter((date) => date >= today));
+  const blocks = [...days].flatMap((day) => blocksOn(tasks, day));
+  return blocks.filter((block) => block.start >= 0).map((block) => block.task);
+}
+
 it('loses no task unless the user removes it', () =>
   afterEveryHappening(({ kind, before, after }) => {
     if (kind === 'remove' || kind === 'undo') return;
     expect(ids(after)).toEqual(expect.arrayContaining(ids(before)));
   }));
 
-it('lists every open task exactly once, as a row or under its parent', () =>
+it('lists every open task exactly once, in the basket or on the calendar', () =>
   afterEveryHappening(({ planner, after }) => {
-    const { cameBack, someday, pencilled, timed } = selectBasket(planner.getState());
+    const { cameBack, someday, pencilled } = selectBasket(planner.getState());
     const tasks = selectTasks(planner.getState());
+    const timed = onCalendar(tasks.all.filter(isOpen), planner.getState().now.today);
     const listed = [...cameBack, ...someday, ...pencilled, ...timed].flatMap((row) => [
       row,
       ...stepsListedUnder(tasks, row),

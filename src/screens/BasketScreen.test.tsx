@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { chooseAction, openApp, settle, tap, type } from '../../test/support/app';
+import { chooseAction, openApp, pressEnter, settle, tap, type } from '../../test/support/app';
 import {
   aFamily,
   aFinishedTask,
@@ -89,6 +89,15 @@ describe('the search field', () => {
 
     expect(rows()).toEqual(['Dentist']);
     expect(screen.getByText('Tomorrow · 10:00 · 30 min')).toBeOnTheScreen();
+  });
+
+  it('adds nothing on Enter while something matches', async () => {
+    const phone = await openBasket([aTask('Dentist')]);
+
+    await type('Search or add a task', 'dent');
+    await pressEnter('Search or add a task');
+
+    expect(await phone.stored('tasks')).toHaveLength(1);
   });
 
   it('adds what was typed', async () => {

@@ -47,7 +47,7 @@ export function BasketScreen() {
         label={t('basket.search')}
         value={filter.query}
         onChange={(query) => setFilter({ ...filter, query })}
-        onSubmit={adding.add}
+        onSubmit={showsNoTask ? adding.add : undefined}
       />
     </View>
   );

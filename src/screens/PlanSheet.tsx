@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { Button } from '../components/Button';
+import { SaveButton } from '../components/SaveButton';
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { useClose } from '../components/useClose';
-import { useRun } from '../components/useRun';
+import { useSave } from '../components/useSave';
 import { PlanPicker } from '../features/taskForms/PlanPicker';
 import { naming, planTasks } from '../features/tasks/commands';
 import { selectTasks } from '../features/tasks/selectors';
@@ -15,24 +15,26 @@ import { selectToday } from '../store/selectors';
 import type { ScreenProps } from '../types/routes';
 import type { Plan } from '../types/task';
 import { shiftDay } from '../utils/days';
+import { notBefore } from '../utils/plannerDay';
 
 export function PlanSheet({ route }: ScreenProps<'Plan'>) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const close = useClose();
-  const run = useRun();
-  const tomorrow = shiftDay(useAppSelector(selectToday), 1);
+  const today = useAppSelector(selectToday);
   const tasks = useAppSelector(
     (state) => openAmong(selectTasks(state), route.params.taskIds),
     shallowEqual,
   );
   const only = tasks.length === 1 ? tasks[0] : undefined;
-  const [plan, setPlan] = useState<Plan>({
-    date: only?.date ?? tomorrow,
-    startTime: only?.startTime ?? null,
+  const form = useForm<{ plan: Plan }>({
+    defaultValues: {
+      plan: { date: only?.date ?? shiftDay(today, 1), startTime: only?.startTime ?? null },
+    },
   });
+  const { value: plan, onChange } = useController({ control: form.control, name: 'plan' }).field;
+  const saving = useSave(form, () => planTasks(tasks, plan), useClose());
 
-  const day = formats.dayInSentence(plan.date ?? tomorrow);
+  const day = formats.dayInSentence(notBefore(today, plan.date) ?? today);
   const label = plan.startTime
     ? t('tasks.plan.planFor', { day, time: formats.time(plan.startTime) })
     : t('tasks.plan.pencilIn', { day });
@@ -41,11 +43,9 @@ export function PlanSheet({ route }: ScreenProps<'Plan'>) {
     <Sheet
       above={t('tasks.plan.question', { count: tasks.length })}
       title={t('tasks.named', naming(tasks))}
-      footer={
-        <Button kind="main" label={label} onPress={() => run(planTasks(tasks, plan), close)} />
-      }
+      footer={<SaveButton label={label} saving={saving} />}
     >
-      <PlanPicker plan={plan} onChange={setPlan} oldTime={only?.lastStartTime} />
+      <PlanPicker plan={plan} onChange={onChange} oldTime={only?.lastStartTime} />
       <Text variant="detail">{t('tasks.plan.reassurance')}</Text>
     </Sheet>
   );

@@ -103,3 +103,15 @@ it('carries what was typed into the full editor', async () => {
     { title: 'Post the parcel', notes: 'Tape is in the drawer' },
   ]);
 });
+
+it('stays on Today when 03:00 is corrected to 15:00', async () => {
+  const phone = await quickAdding('Call mum');
+  await tap('Today', 'radio');
+  await tap('Day and time', 'radio');
+  await pickTime('03:00');
+
+  await pickTime('15:00', '03:00');
+  await pressEnter('Title');
+
+  expect(await phone.stored('tasks')).toMatchObject([{ date: MONDAY, startTime: '15:00' }]);
+});

@@ -5,11 +5,9 @@ import { EmptyState } from '../components/EmptyState';
 import { PageHeader } from '../components/Header';
 import { useNotify } from '../components/notices';
 import { Page } from '../components/Page';
-import { useRun } from '../components/useRun';
 import { selectBasket } from '../features/basket/selectors';
 import { SortCard } from '../features/rollover/SortCard';
-import { planTasks } from '../features/tasks/commands';
-import { SOMEDAY } from '../features/tasks/plan';
+import { SortChoices } from '../features/rollover/SortChoices';
 import { useAppSelector } from '../store/hooks';
 import type { ScreenProps } from '../types/routes';
 import type { Task } from '../types/task';
@@ -17,7 +15,6 @@ import type { Task } from '../types/task';
 export function SortThroughScreen({ navigation }: ScreenProps<'SortThrough'>) {
   const { t } = useTranslation();
   const notify = useNotify();
-  const run = useRun();
   const [skipped, setSkipped] = useState<string[]>([]);
   const deck = useAppSelector(selectBasket).cameBack.filter((task) => !skipped.includes(task.id));
   const [top] = deck;
@@ -38,11 +35,7 @@ export function SortThroughScreen({ navigation }: ScreenProps<'SortThrough'>) {
     />
   );
   const footer = top ? (
-    <Button
-      kind="link"
-      label={t('rollover.sort.restToSomeday')}
-      onPress={() => run(planTasks(deck, SOMEDAY))}
-    />
+    <SortChoices task={top} deck={deck} />
   ) : (
     <Button
       kind="main"
@@ -52,9 +45,9 @@ export function SortThroughScreen({ navigation }: ScreenProps<'SortThrough'>) {
   );
 
   return (
-    <Page header={header} footer={footer}>
+    <Page header={header} footer={footer} topKey={top?.id}>
       {top ? (
-        <SortCard key={top.id} task={top} isLast={deck.length === 1} />
+        <SortCard task={top} isLast={deck.length === 1} />
       ) : (
         <EmptyState title={t('rollover.sort.endTitle')} body={t('rollover.sort.endBody')} />
       )}

@@ -47,7 +47,7 @@ it('saves a length in five-minute steps, and an effort', async () => {
 it('makes the task a step of one that is found by its words', async () => {
   const phone = await editing('Call', [call, aTask('Plan the party')]);
 
-  await type('Find a bigger task (optional)', 'party');
+  await type('Find a bigger task', 'party');
   await tap('Plan the party');
   await tap('Save');
 

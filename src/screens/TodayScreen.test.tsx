@@ -63,8 +63,9 @@ it('lets a screen reader send a task back to the basket, and announces it', asyn
   await chooseAction('Tidy desk', 'Back to basket');
 
   expect(screen.getByText("Nothing planned. That's allowed.")).toBeOnTheScreen();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
     'Moved “Tidy desk” to Someday, in your basket.',
+    { queue: true },
   );
 });
 
@@ -124,4 +125,12 @@ it('lightens the day to the tasks that are kept', async () => {
     { date: MONDAY },
     { date: null },
   ]);
+});
+
+it("softens a parent's next step in its place", async () => {
+  await openApp({ tasks: aFamily('Studio', ['Bins', 'Floor'], { date: MONDAY }) });
+
+  await chooseAction('Studio', 'Make gentle');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Just 5 minutes: Bins');
 });

@@ -71,7 +71,7 @@ export function BasketList({ basket, filter, selection, above }: Props) {
         setFolding({ ...folding, cameBackShown: folding.cameBackShown + MORE_AT_A_TIME });
       return (
         <CardSlice first={false} last>
-          <Button kind="link" label={t('basket.showMore')} onPress={showMore} />
+          <Button kind="link" label={t('common.showMore')} onPress={showMore} />
         </CardSlice>
       );
     }

@@ -57,17 +57,16 @@ export const BasketRow = memo(function BasketRow({ task, startsUnfolded }: Props
   const today = useAppSelector(selectToday);
   const hasDayAhead = task.date !== null && task.date >= today;
   return (
-    <Liftable task={task}>
-      <TaskFamily
-        task={task}
-        when={hasDayAhead ? formats.plan(task) : undefined}
-        trailing={
-          task.date !== today && task.startTime === null ? <TodayButton task={task} /> : undefined
-        }
-        footnote={keepsComingBack(task) ? <SmallerInvitation task={task} /> : undefined}
-        startsUnfolded={startsUnfolded}
-      />
-    </Liftable>
+    <TaskFamily
+      task={task}
+      when={hasDayAhead ? formats.plan(task) : undefined}
+      trailing={
+        task.date !== today && task.startTime === null ? <TodayButton task={task} /> : undefined
+      }
+      footnote={keepsComingBack(task) ? <SmallerInvitation task={task} /> : undefined}
+      startsUnfolded={startsUnfolded}
+      Gesture={Liftable}
+    />
   );
 });
 

@@ -5,7 +5,9 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { Row } from '../../components/Row';
 import { StatusMark } from '../../components/StatusMark';
 import { useRun } from '../../components/useRun';
+import { useAppSelector } from '../../store/hooks';
 import type { Task } from '../../types/task';
+import { selectTask } from '../tasks/selectors';
 import { freshCopyOf } from './anotherGo';
 import { callItEnough, haveAnotherGo } from './commands';
 
@@ -14,7 +16,8 @@ type Props = { task: Task };
 export const OfferRow = memo(function OfferRow({ task }: Props) {
   const { t } = useTranslation();
   const run = useRun();
-  const { title } = freshCopyOf(task);
+  const parentTitle = useAppSelector((state) => selectTask(state, task.parentId)?.title);
+  const { title } = freshCopyOf(task, parentTitle);
   return (
     <View>
       <Row
@@ -28,7 +31,7 @@ export const OfferRow = memo(function OfferRow({ task }: Props) {
             icon="rotateCcw"
             label={t('basket.offers.yes')}
             spokenLabel={t('basket.offers.yesTo', { title })}
-            onPress={() => run(haveAnotherGo(task))}
+            onPress={() => run(haveAnotherGo(task, parentTitle))}
           />
           <Chip
             label={t('basket.offers.no')}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActionTile } from '../../components/ActionTile';
+import { ActionStrip, ActionTile } from '../../components/ActionTile';
 import { useRun } from '../../components/useRun';
 import type { Task } from '../../types/task';
 import { moveToToday, planTasks } from '../tasks/commands';
@@ -17,7 +16,7 @@ export function SelectionBar({ tasks }: Props) {
   const letGo = useLetGo();
   const plan = () => navigation.navigate('Plan', { taskIds: tasks.map((task) => task.id) });
   return (
-    <View style={styles.bar}>
+    <ActionStrip>
       <ActionTile
         icon="sun"
         label={t('tasks.actions.today')}
@@ -30,17 +29,6 @@ export function SelectionBar({ tasks }: Props) {
         onPress={() => run(planTasks(tasks, SOMEDAY))}
       />
       <ActionTile icon="wind" tone="warm" label={t('basket.letGo')} onPress={() => letGo(tasks)} />
-    </View>
+    </ActionStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    borderRadius: 20,
-    flexDirection: 'row',
-    gap: 2,
-    marginBottom: 4,
-    minHeight: 60,
-    overflow: 'hidden',
-  },
-});

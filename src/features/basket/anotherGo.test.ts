@@ -59,3 +59,12 @@ it.each([
 
   expect(inBasket(planner, 'offers')).toEqual([]);
 });
+
+it("names a step's parent in its copy", async () => {
+  const step = tried('Send', SUNDAY);
+  const planner = await aPlanner({ tasks: [step] });
+
+  await planner.dispatch(haveAnotherGo(step, 'Tax return'));
+
+  expect(inBasket(planner, 'someday')).toEqual(['Send (Tax return)']);
+});

@@ -1,7 +1,9 @@
-import type { Task } from '../../types/task';
+import { DURATION, type Task } from '../../types/task';
+import { TITLE_LIMIT } from '../../types/text';
 import type { Day } from '../../types/time';
 import { shiftDay } from '../../utils/days';
 import { compareText } from '../../utils/lists';
+import { cutToFit } from '../../utils/text';
 import { added, type NewTask } from '../tasks/create';
 import { isOpen, type TaskChange, type TaskIndex, type TaskInput } from '../tasks/taskIndex';
 
@@ -9,6 +11,7 @@ const DAYS_ON_OFFER = 7;
 
 /** Whether there may be more to do: it was tried, or only its gentle version was done. */
 export function isWorthAnotherGo(task: Task): boolean {
+  if (task.isContainer) return false;
   return task.status === 'tried' || (task.status === 'done' && task.gentleFrom !== null);
 }
 
@@ -22,11 +25,16 @@ export function anotherGoOffers(tasks: TaskIndex, today: Day): Task[] {
     .sort((a, b) => compareText(b.finishedOn ?? '', a.finishedOn ?? ''));
 }
 
-/** A gentle version comes back as the task it was, which will take longer than its five minutes. */
-export function freshCopyOf({ title, gentleFrom, notes, effort, durationMin }: Task): NewTask {
-  return gentleFrom === null
-    ? { title, notes, effort, durationMin }
-    : { title: gentleFrom, notes, effort };
+/** The task as it was before any softening. A step's copy stands alone, so it names its parent. */
+export function freshCopyOf(task: Task, parentTitle?: string): NewTask {
+  const { gentleFrom, notes, effort } = task;
+  const ownTitle = gentleFrom ?? task.title;
+  const title = parentTitle ? cutToFit(`${ownTitle} (${parentTitle})`, TITLE_LIMIT) : ownTitle;
+  return { title, notes, effort, durationMin: gentleFrom ? DURATION.usual : task.durationMin };
+}
+
+export function isOpenAgain(tasks: TaskIndex, { title, notes }: NewTask): boolean {
+  return tasks.all.some((task) => isOpen(task) && task.title === title && task.notes === notes);
 }
 
 export function offerAnswered({ tasks }: TaskInput, id: string): TaskChange {
@@ -34,16 +42,11 @@ export function offerAnswered({ tasks }: TaskInput, id: string): TaskChange {
   return task && !task.offerAnswered ? { save: [{ ...task, offerAnswered: true }] } : {};
 }
 
-/** Adds a fresh copy, unless one is waiting already. */
-export function givenAnotherGo(input: TaskInput, task: Task): TaskChange {
-  const copy = freshCopyOf(task);
-  const isWaiting = input.tasks.all.some(
-    (other) =>
-      isOpen(other) &&
-      other.date === null &&
-      other.title === copy.title &&
-      other.notes === copy.notes,
-  );
-  const changes = [offerAnswered(input, task.id), added(input, isWaiting ? [] : [copy])];
+/** Answers the offer and adds the copy, unless one is open already. */
+export function givenAnotherGo(input: TaskInput, id: string, copy: NewTask): TaskChange {
+  const changes = [
+    offerAnswered(input, id),
+    added(input, isOpenAgain(input.tasks, copy) ? [] : [copy]),
+  ];
   return { save: changes.flatMap(({ save = [] }) => save) };
 }

@@ -4,9 +4,10 @@ import { changeTasks, type TaskCommand } from '../tasks/changeTasks';
 import { freshCopyOf, givenAnotherGo, offerAnswered } from './anotherGo';
 
 /** The task may be from long ago, and so not in the store. */
-export function haveAnotherGo(task: Task): TaskCommand {
-  const message = t('basket.offers.taken', { title: freshCopyOf(task).title });
-  return changeTasks((input) => givenAnotherGo(input, task), message);
+export function haveAnotherGo(task: Task, parentTitle?: string): TaskCommand {
+  const copy = freshCopyOf(task, parentTitle);
+  const message = t('basket.offers.taken', { title: copy.title });
+  return changeTasks((input) => givenAnotherGo(input, task.id, copy), message);
 }
 
 export function callItEnough({ id, title }: Task): TaskCommand {

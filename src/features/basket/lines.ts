@@ -3,7 +3,7 @@ import type { Basket, GroupName } from './selectors';
 
 const ORDER: GroupName[] = ['cameBack', 'someday', 'pencilled', 'timed', 'offers'];
 
-export type Folding = { folded: GroupName[]; cameBackShown: number };
+type Folding = { folded: GroupName[]; cameBackShown: number };
 
 export const FIRST_LOOK: Folding = { folded: ['offers'], cameBackShown: 5 };
 export const ALL_UNFOLDED: Folding = { folded: [], cameBackShown: Infinity };

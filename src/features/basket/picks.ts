@@ -21,9 +21,8 @@ type Reason =
 function hurdle(task: Task, energy: Level): number {
   const effort = { light: 0, medium: 1, heavy: 3 }[task.effort];
   const minutesPerEffort = { 1: 90, 2: 60, 3: 15, 4: 10, 5: 5 }[energy];
-  const freshInMind = task.returned ? 10 : 0;
   const stuck = keepsComingBack(task) ? 30 : 0;
-  return task.durationMin + effort * minutesPerEffort + stuck - freshInMind;
+  return task.durationMin + effort * minutesPerEffort + stuck;
 }
 
 /** Waiting tasks, the easiest to start first. A parent is stood for by its next step. */

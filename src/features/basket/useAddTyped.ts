@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useOneAtATime } from '../../components/useOneAtATime';
 import { useRun } from '../../components/useRun';
 import { titleOrBlankSchema } from '../../types/text';
 import { addTask } from '../tasks/commands';
@@ -6,15 +6,8 @@ import { addTask } from '../tasks/commands';
 /** Adding what is in the search field as a new task. */
 export function useAddTyped(query: string, onAdded: () => void) {
   const run = useRun();
-  const busy = useRef(false);
   const { data: title, error } = titleOrBlankSchema.safeParse(query);
-
-  async function add() {
-    if (!title || busy.current) return;
-    busy.current = true;
-    await run(addTask({ title }), onAdded);
-    busy.current = false;
-  }
+  const add = useOneAtATime(async () => title && run(addTask({ title }), onAdded));
 
   return { title, problem: error?.issues[0]?.message, add };
 }

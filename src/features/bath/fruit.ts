@@ -7,8 +7,8 @@ import type { Day, Instant } from '../../types/time';
 /** One yuzu: a task or a routine that was done or tried. */
 export type Fruit = {
   id: string;
-  source: 'task' | 'routine';
   title: string;
+  parentTitle?: string;
   status: Finish;
   earnedAt: Instant;
 };
@@ -19,10 +19,10 @@ type Efforts = Pick<State, 'tasks' | 'routines' | 'routineEntries'>;
 export function fruitOn(day: Day, { tasks, routines, routineEntries }: Efforts): Fruit[] {
   const fromTasks = tasks
     .filter((task) => task.finishedOn === day && !task.isContainer)
-    .map(({ id, title, status, completedAt }): Fruit => ({
+    .map(({ id, title, parentId, status, completedAt }): Fruit => ({
       id,
-      source: 'task',
       title,
+      parentTitle: parentId ? tasks.find((task) => task.id === parentId)?.title : undefined,
       status: status === 'tried' ? 'tried' : 'done',
       earnedAt: completedAt ?? 0,
     }));
@@ -31,7 +31,7 @@ export function fruitOn(day: Day, { tasks, routines, routineEntries }: Efforts):
       .filter((entry) => entry.date === day && entry.routineId === routineId)
       .map(({ id, status, createdAt }): Fruit => ({
         id,
-        source: 'routine',
+
         title,
         status,
         earnedAt: createdAt,

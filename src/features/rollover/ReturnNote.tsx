@@ -12,19 +12,18 @@ import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { changeSettings } from '../settings/commands';
 import { selectTasks } from '../tasks/selectors';
-import { isOpen } from '../tasks/taskIndex';
+import { todaysReturns } from './bringBack';
 import { bringThemBack } from './commands';
 
-const selectSomeCameBackToday = createSelector([selectTasks, selectToday], (tasks, today) =>
-  tasks.all.some((task) => task.returned && task.returnedOn === today && isOpen(task)),
-);
+const selectTodaysReturns = createSelector([selectTasks, selectToday], todaysReturns);
 
 export function ReturnNote() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const run = useRun();
   const today = useAppSelector(selectToday);
-  const someCameBack = useAppSelector(selectSomeCameBackToday);
+  const someCameBack = useAppSelector((state) => selectTodaysReturns(state).all.length > 0);
+  const canBringBack = useAppSelector((state) => selectTodaysReturns(state).latest.length > 0);
   const dismissed = useAppSelector((state) => state.settings.returnNoteDismissedOn === today);
   if (!someCameBack || dismissed) return null;
 
@@ -44,7 +43,13 @@ export function ReturnNote() {
         />
       </View>
       <View style={styles.actions}>
-        <Button kind="link" label={t('rollover.bringBack')} onPress={() => run(bringThemBack())} />
+        {canBringBack && (
+          <Button
+            kind="link"
+            label={t('rollover.bringBack')}
+            onPress={() => run(bringThemBack())}
+          />
+        )}
         <Button
           kind="link"
           label={t('rollover.sortThrough')}

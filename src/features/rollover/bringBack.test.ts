@@ -72,3 +72,15 @@ it('gives the fruit of a task that was done already to the day it was planned fo
   expect(fruitOf(planner, SUNDAY)).toEqual(['Bins']);
   expect(fruitOf(planner, TUESDAY)).toEqual([]);
 });
+
+it('does not dig into an older day when Bring them back is used twice', async () => {
+  const planner = await aPlanner({
+    now,
+    tasks: [aTask('Older', { date: SUNDAY }), aTask('Latest', { date: MONDAY })],
+  });
+  await planner.dispatch(bringThemBack());
+
+  await planner.dispatch(bringThemBack());
+
+  expect(inBasket(planner, 'cameBack')).toEqual(['Older']);
+});

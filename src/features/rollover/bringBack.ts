@@ -1,24 +1,30 @@
 import type { Plan, Task } from '../../types/task';
-import type { Moment } from '../../types/time';
-import { isStillAhead, resolvePlan } from '../../utils/plannerDay';
+import type { Day, Moment } from '../../types/time';
+import { isPlannedFor, isStillAhead, resolvePlan } from '../../utils/plannerDay';
 import { finished } from '../tasks/finish';
 import { followersOn, withPlan } from '../tasks/plan';
-import { isOpen, type TaskChange, type TaskInput } from '../tasks/taskIndex';
+import { isOpen, type TaskChange, type TaskIndex, type TaskInput } from '../tasks/taskIndex';
 
 /** The time that a returned task had, on today, if that is still to come. */
 export function sameTimeToday(task: Task, now: Moment): Plan | null {
   const plan = resolvePlan({ date: now.today, startTime: task.lastStartTime }, now);
-  return isStillAhead(plan, now) ? plan : null;
+  return isStillAhead(plan, now) && isPlannedFor(now.today, now.dayStartHour)(plan) ? plan : null;
+}
+
+/** What came back today and is still waiting: all of it, and the latest planned day's part. */
+export function todaysReturns(tasks: TaskIndex, today: Day): { all: Task[]; latest: Task[] } {
+  const cameBack = tasks.all.filter((task) => task.returnedOn === today);
+  const latestDay = cameBack
+    .map((task) => task.lastDate ?? '')
+    .sort()
+    .at(-1);
+  const all = cameBack.filter((task) => task.returned && isOpen(task));
+  return { all, latest: all.filter((task) => task.lastDate === latestDay) };
 }
 
 /** Puts the latest planned day's tasks on today. They still have that day's order. */
 export function broughtBack({ tasks, now }: TaskInput): TaskChange {
-  const returned = tasks.all.filter((task) => task.returned && isOpen(task));
-  const latestDay = returned
-    .map((task) => task.lastDate ?? '')
-    .sort()
-    .at(-1);
-  const latest = returned.filter((task) => task.lastDate === latestDay);
+  const { latest } = todaysReturns(tasks, now.today);
   const anyTime = { date: now.today, startTime: null };
   return {
     save: [

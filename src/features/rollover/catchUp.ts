@@ -1,5 +1,5 @@
 import { cameToFront, regionRead } from '../../store/events';
-import { followClock, loadFrom } from '../../store/load';
+import { followClock, load } from '../../store/load';
 import type { Thunk } from '../../store/store';
 import { rollOver } from '../tasks/changeTasks';
 
@@ -21,8 +21,8 @@ export function comeToFront(): Thunk {
 
 /** Everything that has to happen before the first screen. It rejects if the database will not open. */
 export function launch(): Thunk {
-  return async (dispatch, _, { db }) => {
-    await db.queue((sql) => dispatch(loadFrom(sql)));
+  return async (dispatch) => {
+    await dispatch(load());
     await dispatch(comeToFront());
   };
 }

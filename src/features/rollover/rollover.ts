@@ -1,7 +1,6 @@
 import type { Task } from '../../types/task';
 import type { Day } from '../../types/time';
 import { compareText } from '../../utils/lists';
-import { followsParent } from '../tasks/family';
 import { byTimeOfDay } from '../tasks/order';
 import { isOpen, topIndex, type TaskChange, type TaskInput } from '../tasks/taskIndex';
 
@@ -58,10 +57,12 @@ export function withReturnUndone(task: Task): Task {
 
 export function rolledOver({ tasks, now: { today } }: TaskInput): TaskChange {
   const dueBack = tasks.all.filter((task) => isDueBack(task, today)).sort(byReturnOrder);
+  // A step that comes back to its parent keeps its place among the other steps.
+  const joinsParent = (parent?: Task) => parent && (parent.returned || isDueBack(parent, today));
   const top = topIndex(tasks, dueBack.length);
   const returned = dueBack.map((task, offset) => ({
     ...withReturn(task, today),
-    sortIndex: followsParent(tasks, task) ? task.sortIndex : top + offset,
+    sortIndex: joinsParent(tasks.get(task.parentId)) ? task.sortIndex : top + offset,
   }));
   const restored = tasks.all.filter((task) => cameBackEarly(task, today)).map(withReturnUndone);
   return { save: [...returned, ...restored] };

@@ -47,7 +47,9 @@ export function ParentField({ taskId, parentId, onChange }: Props) {
   const words = searchWords(query);
   const found =
     words.length > 0
-      ? tasks.all.filter((task) => canBeParentOf(task, taskId) && matches(words, task, []))
+      ? tasks.all
+          .filter((task) => canBeParentOf(task, taskId) && matches(words, task))
+          .sort((a, b) => a.title.length - b.title.length)
       : [];
   // Matches are drawn above the field, where the keyboard cannot cover them.
   return (
@@ -62,6 +64,7 @@ export function ParentField({ taskId, parentId, onChange }: Props) {
       {words.length > 0 && found.length === 0 && (
         <Text variant="detail">{t('tasks.fields.noParentFound')}</Text>
       )}
+      {found.length > MOST_MATCHES && <Text variant="detail">{t('tasks.fields.moreParents')}</Text>}
       <SearchField label={t('tasks.fields.findParent')} value={query} onChange={setQuery} />
     </Section>
   );

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../components/Chip';
 import { Section } from '../../components/Section';
@@ -6,7 +7,7 @@ import { useAppSelector, useFormats } from '../../store/hooks';
 import { selectNow } from '../../store/selectors';
 import type { Plan } from '../../types/task';
 import type { Day, Time } from '../../types/time';
-import { resolvePlan } from '../../utils/plannerDay';
+import { isStillAhead, notBefore, resolvePlan } from '../../utils/plannerDay';
 import { SOMEDAY } from '../tasks/plan';
 import { DayPicker } from './DayPicker';
 
@@ -22,29 +23,42 @@ export function PlanPicker({ plan, onChange, oldTime = null, offersBasket = fals
   const { t } = useTranslation();
   const formats = useFormats();
   const now = useAppSelector(selectNow);
-  const { date, startTime } = plan;
-  const setDay = (day: Day | null) =>
-    onChange(day ? resolvePlan({ date: day, startTime }, now) : SOMEDAY);
-  const setTime = (time: Time | null) => onChange(resolvePlan({ date, startTime: time }, now));
+  const { startTime } = plan;
+
+  // Today at 01:00 is dated tomorrow. The day that was tapped is kept, so another time goes back to it.
+  const [tapped, setTapped] = useState(plan.date);
+  const cameFromTap = resolvePlan({ date: tapped, startTime }, now).date === plan.date;
+  const day = notBefore(now.today, cameFromTap && startTime ? (tapped ?? now.today) : plan.date);
+
+  const planAt = (time: Time | null) => resolvePlan({ date: day, startTime: time }, now);
+  const timeAgain = isStillAhead(planAt(oldTime), now) ? oldTime : null;
+
+  function setDay(date: Day | null) {
+    setTapped(date);
+    onChange(date ? resolvePlan({ date, startTime }, now) : SOMEDAY);
+  }
 
   return (
     <>
-      <DayPicker value={date} onChange={setDay} offersBasket={offersBasket} />
+      <DayPicker value={day} onChange={setDay} offersBasket={offersBasket} />
       <Section title={t('tasks.plan.time')}>
         <ChipRow>
           <Chip
-            label={t('tasks.plan.anyTime')}
+            label={t('time.anyTime')}
             selected={startTime === null}
-            onPress={() => setTime(null)}
+            onPress={() => onChange(planAt(null))}
           />
-          {oldTime && (
+          {timeAgain && (
             <Chip
-              label={t('tasks.plan.timeAgain', { time: formats.time(oldTime) })}
-              selected={startTime === oldTime}
-              onPress={() => setTime(oldTime)}
+              label={t('tasks.plan.timeAgain', { time: formats.time(timeAgain) })}
+              selected={startTime === timeAgain}
+              onPress={() => onChange(planAt(timeAgain))}
             />
           )}
-          <TimeChip value={startTime === oldTime ? null : startTime} onChange={setTime} />
+          <TimeChip
+            value={startTime === timeAgain ? null : startTime}
+            onChange={(time) => onChange(planAt(time))}
+          />
         </ChipRow>
       </Section>
     </>

@@ -4,6 +4,7 @@ import { FormField } from '../../components/Field';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import type { Plan, Task } from '../../types/task';
+import { AlertsOffHint } from '../alerts/AlertsOffHint';
 import { reminderAt } from '../tasks/plan';
 import { isOpen } from '../tasks/taskIndex';
 import { ParentField } from './ParentField';
@@ -20,6 +21,7 @@ type Props = {
 export function TaskFormFields({ taskForm: { form, values, set }, task }: Props) {
   const { t } = useTranslation();
   const { lastStartTime = null, lastReminderOn = false } = task ?? {};
+  const canMove = !task || isOpen(task);
   const hasTime = values.startTime !== null;
 
   function setPlan(plan: Plan) {
@@ -48,7 +50,7 @@ export function TaskFormFields({ taskForm: { form, values, set }, task }: Props)
         placeholder={t('tasks.fields.notesHint')}
         multiline
       />
-      {(!task || isOpen(task)) && (
+      {canMove && (
         <>
           <PlanPicker plan={values} onChange={setPlan} oldTime={lastStartTime} offersBasket />
           <Card>
@@ -61,11 +63,12 @@ export function TaskFormFields({ taskForm: { form, values, set }, task }: Props)
               onChange={(reminderOn) => set({ reminderOn })}
             />
           </Card>
+          {values.reminderOn && <AlertsOffHint />}
         </>
       )}
       <LengthField values={values} set={set} />
       <EffortField values={values} set={set} />
-      {!task?.isContainer && (
+      {canMove && !task?.isContainer && (
         <ParentField
           taskId={task?.id}
           parentId={values.parentId}

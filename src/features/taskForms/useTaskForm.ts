@@ -24,7 +24,7 @@ export function useTaskForm(initial: TaskFields) {
       Object.entries(fields).filter(([name]) => dirtyFields[name as keyof TaskFields]),
     );
     const plan: Plan = { date, startTime };
-    return dirtyFields.date || dirtyFields.startTime
+    return dirtyFields.date || dirtyFields.startTime || dirtyFields.reminderOn
       ? { ...edits, plan, reminderOn: fields.reminderOn }
       : edits;
   }

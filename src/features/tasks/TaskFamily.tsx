@@ -1,5 +1,5 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { memo, type ReactNode } from 'react';
+import { memo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -13,10 +13,15 @@ import { selectTask, selectTasks } from './selectors';
 import { TaskRow, type TaskRowProps } from './TaskRow';
 import { useTaskSize } from './useTaskSize';
 
-const StepRow = memo(function StepRow({ step }: { step: Task }) {
+/** Gives one row its list's gesture: a swipe on Today, a lift in the basket. */
+type RowGesture = ComponentType<{ task: Task; children: ReactNode }>;
+
+const StepRow = memo(function StepRow({ step, Gesture }: { step: Task; Gesture: RowGesture }) {
   return (
     <View style={useStyles().step}>
-      <TaskRow task={step} details={formatDuration(step.durationMin)} />
+      <Gesture task={step}>
+        <TaskRow task={step} details={formatDuration(step.durationMin)} />
+      </Gesture>
     </View>
   );
 });
@@ -27,10 +32,18 @@ type Props = Pick<TaskRowProps, 'task' | 'highlight' | 'trailing'> & {
   /** Drawn between the task and its steps. */
   footnote?: ReactNode;
   startsUnfolded?: boolean;
+  Gesture: RowGesture;
 };
 
 /** A row of a list: one task, and under a parent its steps. */
-export function TaskFamily({ task, when, footnote, startsUnfolded = false, ...row }: Props) {
+export function TaskFamily({
+  task,
+  when,
+  footnote,
+  startsUnfolded = false,
+  Gesture,
+  ...row
+}: Props) {
   const { t } = useTranslation();
   const steps = useAppSelector((state) => stepsListedUnder(selectTasks(state), task), shallowEqual);
   const parentTitle = useAppSelector((state) => selectTask(state, task.parentId)?.title);
@@ -48,15 +61,17 @@ export function TaskFamily({ task, when, footnote, startsUnfolded = false, ...ro
 
   return (
     <View>
-      <TaskRow
-        task={task}
-        details={joinDetails(when, size)}
-        caption={parentTitle}
-        leading={foldButton}
-        {...row}
-      />
-      {footnote}
-      {unfolded && steps.map((step) => <StepRow key={step.id} step={step} />)}
+      <Gesture task={task}>
+        <TaskRow
+          task={task}
+          details={joinDetails(when, size)}
+          caption={parentTitle}
+          leading={foldButton}
+          {...row}
+        />
+        {footnote}
+      </Gesture>
+      {unfolded && steps.map((step) => <StepRow key={step.id} step={step} Gesture={Gesture} />)}
     </View>
   );
 }

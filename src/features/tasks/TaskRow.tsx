@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Checkbox, StatusTag } from '../../components/StatusMark';
 import { Tappable } from '../../components/Tappable';
@@ -30,20 +30,24 @@ export function TaskRow({ task, details, highlight, caption, leading, trailing }
   const navigation = useNavigation();
   const stacked = useIsTextLarge();
   const actions = useTaskActions(task);
-  const openMenu = () => navigation.navigate('TaskMenu', { taskId: task.id });
   const perform = (name: string) =>
     (actions.find((action) => action.name === name)?.run ?? openMenu)();
   const { status } = task;
 
+  function openMenu() {
+    Keyboard.dismiss();
+    navigation.navigate('TaskMenu', { taskId: task.id });
+  }
+
+  // Tried is final for the day, so its box does not take the yuzu back without asking.
+  function tick() {
+    if (status === 'tried') openMenu();
+    else perform(status === 'open' ? 'done' : 'reopen');
+  }
+
   return (
     <View style={styles.row}>
-      {leading ?? (
-        <Checkbox
-          status={status}
-          label={task.title}
-          onPress={() => perform(status === 'open' ? 'done' : 'reopen')}
-        />
-      )}
+      {leading ?? <Checkbox status={status} label={task.title} onPress={tick} />}
       <View style={stacked ? styles.stacked : styles.inLine}>
         <Tappable
           label={task.title}

@@ -2,14 +2,17 @@ import { t } from '../../i18n';
 import { selectFormats, selectToday } from '../../store/selectors';
 import type { State } from '../../store/store';
 import type { Finish, Plan, Task } from '../../types/task';
+import type { Day } from '../../types/time';
+import { notBefore } from '../../utils/plannerDay';
 import { brokenDown } from './breakDown';
 import { changeTasks, type TaskCommand } from './changeTasks';
 import { added, type NewTask } from './create';
 import { edited, type TaskEdits } from './edit';
 import { finished, reopened } from './finish';
 import { madeGentle, type GentleVersion } from './gentle';
-import { movedToTop, planned, SOMEDAY } from './plan';
+import { movedToDay, movedToTop, planned, SOMEDAY } from './plan';
 import { deleted, letGo } from './remove';
+import { selectTask } from './selectors';
 
 const idsOf = (tasks: Task[]) => tasks.map((task) => task.id);
 
@@ -18,8 +21,15 @@ export function naming(tasks: Pick<Task, 'title'>[]) {
   return { count: tasks.length, title: tasks[0]?.title ?? '' };
 }
 
-function placeOf(state: State, plan: Plan): string {
-  return plan.date === null ? t('tasks.yourBasket') : selectFormats(state).plan(plan);
+function placeOf(state: State, { date, startTime }: Plan): string {
+  if (date === null) return t('tasks.yourBasket');
+  return selectFormats(state).plan({ date: notBefore(selectToday(state), date), startTime });
+}
+
+/** A task can be ticked on a widget or the watch while a form about it is open. */
+function orAlreadyFinished(command: TaskCommand, { title }: Task): TaskCommand {
+  return async (dispatch) =>
+    (await dispatch(command)) ?? { message: t('tasks.alreadyFinished', { title }) };
 }
 
 export function addTask(task: NewTask): TaskCommand {
@@ -43,9 +53,18 @@ export function planTasks(tasks: Task[], plan: Plan): TaskCommand {
   };
 }
 
+export function moveToDay(tasks: Task[], day: Day): TaskCommand {
+  return (dispatch, getState) => {
+    const message = t('tasks.moved', {
+      ...naming(tasks),
+      place: selectFormats(getState()).day(day),
+    });
+    return dispatch(changeTasks((input) => movedToDay(input, idsOf(tasks), day), message));
+  };
+}
+
 export function moveToToday(tasks: Task[]): TaskCommand {
-  return (dispatch, getState) =>
-    dispatch(planTasks(tasks, { date: selectToday(getState()), startTime: null }));
+  return (dispatch, getState) => dispatch(moveToDay(tasks, selectToday(getState())));
 }
 
 export function moveToTop({ id, title }: Task): TaskCommand {
@@ -65,16 +84,19 @@ export function reopenTask({ id, title }: Task): TaskCommand {
   return changeTasks((input) => reopened(input, id), t('tasks.reopened', { title }));
 }
 
-export function makeGentle({ id }: Task, version: GentleVersion): TaskCommand {
-  return changeTasks(
-    (input) => madeGentle(input, id, version),
-    t('tasks.madeGentle', { title: version.title }),
-  );
+export function makeGentle(task: Task, version: GentleVersion): TaskCommand {
+  const message = t('tasks.madeGentle', { title: version.title });
+  const change = changeTasks((input) => madeGentle(input, task.id, version), message);
+  return orAlreadyFinished(change, task);
 }
 
-export function breakDown({ id, title }: Task, stepTitles: string[]): TaskCommand {
-  const message = t('tasks.brokenDown', { title, count: stepTitles.length });
-  return changeTasks((input) => brokenDown(input, id, stepTitles), message);
+export function breakDown(task: Task, stepTitles: string[]): TaskCommand {
+  return (dispatch, getState) => {
+    const { title } = selectTask(getState(), task.parentId) ?? task;
+    const message = t('tasks.brokenDown', { title, count: stepTitles.length });
+    const change = changeTasks((input) => brokenDown(input, task.id, stepTitles), message);
+    return dispatch(orAlreadyFinished(change, task));
+  };
 }
 
 export function deleteTask({ id, title }: Task): TaskCommand {

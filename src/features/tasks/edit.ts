@@ -2,7 +2,7 @@ import type { Plan, Task, TaskFields } from '../../types/task';
 import { asStepOf } from './create';
 import { canBeParentOf } from './family';
 import { planned } from './plan';
-import type { TaskChange, TaskIndex, TaskInput } from './taskIndex';
+import { isOpen, type TaskChange, type TaskIndex, type TaskInput } from './taskIndex';
 
 /** Only what was changed, so that an edit cannot put back what a rollover took meanwhile. */
 export type TaskEdits = Partial<Omit<TaskFields, 'date' | 'startTime'>> & {
@@ -10,7 +10,7 @@ export type TaskEdits = Partial<Omit<TaskFields, 'date' | 'startTime'>> & {
 };
 
 function withParent(tasks: TaskIndex, task: Task, parentId: string | null): Task {
-  if (parentId === task.parentId || task.isContainer) return task;
+  if (parentId === task.parentId || task.isContainer || !isOpen(task)) return task;
   const parent = tasks.get(parentId);
   return parent && !canBeParentOf(parent, task.id) ? task : asStepOf(parent, task);
 }

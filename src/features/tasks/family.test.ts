@@ -1,4 +1,4 @@
-import { fruitOf } from '../../../test/support/lists';
+import { fruitOf, titles } from '../../../test/support/lists';
 import { aPlanner } from '../../../test/support/planner';
 import {
   aFamily,
@@ -57,8 +57,9 @@ describe('a parent', () => {
 });
 
 describe('choosing a parent', () => {
+  const porch = aFinishedTask('Porch', MONDAY);
   const shelf = aTask('Shelf');
-  const tasks = [...family, shelf, aTask('Hall', { date: FRIDAY }), aFinishedTask('Porch', MONDAY)];
+  const tasks = [...family, shelf, aTask('Hall', { date: FRIDAY }), porch];
 
   it("makes a waiting task follow the parent's day", async () => {
     const planner = await aPlanner({ tasks });
@@ -74,6 +75,7 @@ describe('choosing a parent', () => {
     ['a finished task', shelf, 'Porch'],
     ['the task itself', shelf, 'Shelf'],
     ['anything, for a task that has steps', studio, 'Hall'],
+    ['anything, for a finished task', porch, 'Hall'],
   ])('refuses %s', async (_, task, parentId) => {
     const planner = await aPlanner({ tasks });
 
@@ -81,4 +83,23 @@ describe('choosing a parent', () => {
 
     expect(planner.task(task.title).parentId).toBeNull();
   });
+});
+
+it('keeps the order of its steps when a timed one comes back with it', async () => {
+  const planner = await aPlanner({
+    now: `${TUESDAY}T09:00`,
+    tasks: [studio, bins, { ...floor, startTime: '10:00' }],
+  });
+
+  expect(titles(planner.getState().tasks)).toEqual(['Studio', 'Bins', 'Floor']);
+});
+
+it('takes back a step that is reopened after the parent has moved to Today', async () => {
+  const planner = await aPlanner({ now: `${TUESDAY}T09:00`, tasks: family });
+  await planner.dispatch(finishTask(bins, 'done'));
+  await planner.dispatch(planTasks([studio], { date: TUESDAY, startTime: null }));
+
+  await planner.dispatch(reopenTask(bins));
+
+  expect(planner.task('Bins')).toMatchObject({ date: TUESDAY, returned: false });
 });

@@ -1,5 +1,6 @@
 import type { Plan, Task } from '../../types/task';
-import { notBefore } from '../../utils/plannerDay';
+import type { Day } from '../../types/time';
+import { isStillAhead, notBefore } from '../../utils/plannerDay';
 import { followersOf } from './family';
 import { byDayAndTime } from './order';
 import {
@@ -13,11 +14,10 @@ import {
 
 export const SOMEDAY: Plan = { date: null, startTime: null };
 
+type Reminding = Pick<Task, 'startTime' | 'reminderOn' | 'lastStartTime' | 'lastReminderOn'>;
+
 /** Taking the time that it had before a rollover brings a task's reminder back. */
-export function reminderAt(
-  task: Pick<Task, 'startTime' | 'reminderOn' | 'lastStartTime' | 'lastReminderOn'>,
-  startTime: Plan['startTime'],
-): boolean {
+export function reminderAt(task: Reminding, startTime: Plan['startTime']): boolean {
   if (startTime === null) return false;
   const takesOldTime = task.startTime === null && startTime === task.lastStartTime;
   return takesOldTime ? task.lastReminderOn : task.reminderOn;
@@ -33,26 +33,42 @@ export function followersOn(tasks: TaskIndex, task: Task, date: Plan['date']): T
 }
 
 /** Tasks land at the end of a day, or on top of Someday. */
-export function landingIndex(tasks: TaskIndex, date: Plan['date'], count = 1): number {
+export function landingIndex(tasks: TaskIndex, date: Plan['date'], count: number): number {
   return date === null ? topIndex(tasks, count) : bottomIndex(tasks);
 }
 
-/** A task keeps its place within its day, and a step its place among the other steps. */
-function keepsPlace(tasks: TaskIndex, task: Task, date: Plan['date']): boolean {
-  const parent = tasks.get(task.parentId);
-  if (date !== null) return parent !== undefined || date === task.date;
-  return parent?.date === null && !parent.returned;
+function moved(
+  tasks: TaskIndex,
+  ids: string[],
+  date: Plan['date'],
+  timeFor: (task: Task) => Plan['startTime'],
+): TaskChange {
+  // A task keeps its place within its day, and a step its place among the other steps.
+  function keepsPlace(task: Task): boolean {
+    const parent = tasks.get(task.parentId);
+    if (!parent) return date !== null && date === task.date;
+    const parentIsInSomeday = parent.date === null && !parent.returned;
+    return date !== null || parentIsInSomeday || ids.includes(parent.id);
+  }
+
+  const moving = openAmong(tasks, ids).sort(byDayAndTime);
+  const landing = landingIndex(tasks, date, moving.length);
+  const arrived = moving.map((task, offset) => ({
+    ...withPlan(task, { date, startTime: timeFor(task) }),
+    sortIndex: keepsPlace(task) ? task.sortIndex : landing + offset,
+  }));
+  return { save: [...moving.flatMap((task) => followersOn(tasks, task, date)), ...arrived] };
 }
 
-export function planned({ tasks, now }: TaskInput, ids: string[], chosen: Plan): TaskChange {
-  const plan = { ...chosen, date: notBefore(now.today, chosen.date) };
-  const moving = openAmong(tasks, ids).sort(byDayAndTime);
-  const landing = landingIndex(tasks, plan.date, moving.length);
-  const moved = moving.map((task, offset) => ({
-    ...withPlan(task, plan),
-    sortIndex: keepsPlace(tasks, task, plan.date) ? task.sortIndex : landing + offset,
-  }));
-  return { save: [...moving.flatMap((task) => followersOn(tasks, task, plan.date)), ...moved] };
+export function planned({ tasks, now }: TaskInput, ids: string[], plan: Plan): TaskChange {
+  return moved(tasks, ids, notBefore(now.today, plan.date), () => plan.startTime);
+}
+
+/** Each task keeps its time, unless that has passed on its new day. */
+export function movedToDay({ tasks, now }: TaskInput, ids: string[], day: Day): TaskChange {
+  return moved(tasks, ids, day, ({ date, startTime }) =>
+    date === day || isStillAhead({ date: day, startTime }, now) ? startTime : null,
+  );
 }
 
 export function movedToTop({ tasks }: TaskInput, id: string): TaskChange {

@@ -11,17 +11,25 @@ export function revisionsOf(tasks: TaskIndex, { save = [], remove = [] }: TaskCh
   ];
 }
 
+/** What happened to a task's device reminder happened on the phone, so it is never rewound. */
+function rewound(before: Task, after?: Task, current?: Task): Task {
+  const deletedOutside = after?.reminderOn && current?.startTime && !current.reminderOn;
+  return {
+    ...before,
+    externalReminderId: current?.externalReminderId ?? null,
+    reminderOn: before.reminderOn && !deletedOutside,
+  };
+}
+
 /** Puts tasks back as they were, except any that has been ticked elsewhere since. */
 export function undone(tasks: TaskIndex, revisions: Revision[]): TaskChange {
   const undoable = revisions.filter(({ id, after }) => {
     const current = tasks.get(id);
     return !current || current.isContainer || current.status === after?.status;
   });
-  // The link to a device reminder describes the phone as it is now, so it is never rewound.
-  const linkOf = (id: string) => tasks.get(id)?.externalReminderId ?? null;
   return {
-    save: undoable.flatMap(({ id, before }) =>
-      before ? { ...before, externalReminderId: linkOf(id) } : [],
+    save: undoable.flatMap(({ id, before, after }) =>
+      before ? rewound(before, after, tasks.get(id)) : [],
     ),
     remove: undoable.filter(({ before }) => !before).map(({ id }) => id),
   };

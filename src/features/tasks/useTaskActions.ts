@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
 import { useRun } from '../../components/useRun';
 import { useAppSelector } from '../../store/hooks';
-import { selectToday } from '../../store/selectors';
+import { selectDayStartHour, selectToday } from '../../store/selectors';
 import type { Command } from '../../store/store';
 import type { Task } from '../../types/task';
+import { isPlannedFor } from '../../utils/plannerDay';
+import { selectIsFocusing } from '../focus/selectors';
 import { finishTask, moveToToday, moveToTop, planTasks, reopenTask } from './commands';
 import { canReopen } from './finish';
 import { SOMEDAY } from './plan';
@@ -30,7 +32,7 @@ const ICONS = {
 } satisfies Record<string, IconName>;
 
 export type TaskActionName = keyof typeof ICONS;
-export type TaskAction = { name: TaskActionName; icon: IconName; label: string; run: () => void };
+type TaskAction = { name: TaskActionName; icon: IconName; label: string; run: () => void };
 
 /**
  * All that can be done to a task just now. The menu, the swipe and the screen reader share it.
@@ -40,6 +42,8 @@ export function useTaskActions(task: Task, leave?: () => void): TaskAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
+  const dayStartHour = useAppSelector(selectDayStartHour);
+  const isFocusing = useAppSelector(selectIsFocusing);
   const run = useRun();
   const letGo = useLetGo();
 
@@ -56,6 +60,7 @@ export function useTaskActions(task: Task, leave?: () => void): TaskAction[] {
     leaving(name, () => run(command()));
 
   const taskId = task.id;
+  const isOnToday = isPlannedFor(today, dayStartHour)(task);
   const edit = leaving('edit', () => navigation.navigate('TaskEditor', { taskId }));
   const split = leaving(task.isContainer ? 'addSteps' : 'breakDown', () =>
     navigation.navigate('BreakDown', { taskId }),
@@ -65,11 +70,11 @@ export function useTaskActions(task: Task, leave?: () => void): TaskAction[] {
     ? [
         running('done', () => finishTask(task, 'done')),
         running('tried', () => finishTask(task, 'tried')),
-        task.date !== today && running('today', () => moveToToday([task])),
+        !isOnToday && running('today', () => moveToToday([task])),
         leaving('plan', () => navigation.navigate('Plan', { taskIds: [taskId] })),
         leaving('gentle', () => navigation.navigate('MakeGentle', { taskId })),
         split,
-        leaving('focus', () => navigation.navigate('FocusSetup', { taskId })),
+        !isFocusing && leaving('focus', () => navigation.navigate('FocusSetup', { taskId })),
         edit,
         task.startTime === null && running('toTop', () => moveToTop(task)),
         (task.date !== null || task.returned) &&

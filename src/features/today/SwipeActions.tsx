@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ReduceMotion } from 'react-native-reanimated';
@@ -10,6 +10,14 @@ import { useTaskActions, type TaskActionName } from '../tasks/useTaskActions';
 
 const OFFERED: TaskActionName[] = ['tried', 'gentle', 'breakDown', 'addSteps', 'toBasket'];
 const NO_SLIDE = { reduceMotion: ReduceMotion.Always };
+
+// Only one row is open at a time.
+let openRow: RefObject<SwipeableMethods | null> | undefined;
+
+function closeOthers(row: typeof openRow) {
+  if (openRow !== row) openRow?.current?.close();
+  openRow = row;
+}
 
 function Buttons({ task, onChosen }: { task: Task; onChosen: () => void }) {
   return useTaskActions(task, onChosen)
@@ -35,6 +43,11 @@ export function SwipeActions({ task, children }: Props) {
   // Until then the buttons are not drawn, so a screen reader does not meet them behind each row.
   const [revealed, setRevealed] = useState(false);
 
+  function reveal() {
+    closeOthers(swipeable);
+    setRevealed(true);
+  }
+
   return (
     <Swipeable
       ref={swipeable}
@@ -42,7 +55,7 @@ export function SwipeActions({ task, children }: Props) {
       overshootRight={false}
       rightThreshold={48}
       animationOptions={reducedMotion ? NO_SLIDE : undefined}
-      onSwipeableOpenStartDrag={() => setRevealed(true)}
+      onSwipeableOpenStartDrag={reveal}
       onSwipeableClose={() => setRevealed(false)}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (

@@ -19,17 +19,17 @@ export const TodayRow = memo(function TodayRow({ task, timed }: Props) {
 
   // The key keeps a swiped-open row from being recycled for another task.
   return (
-    <SwipeActions key={task.id} task={task}>
-      <TaskFamily
-        task={task}
-        when={timed && task.startTime ? formats.time(task.startTime) : undefined}
-        highlight={
-          minutesAway === null
-            ? undefined
-            : t('today.startsIn', { length: formatDuration(minutesAway) })
-        }
-        startsUnfolded
-      />
-    </SwipeActions>
+    <TaskFamily
+      key={task.id}
+      task={task}
+      when={timed && task.startTime ? formats.time(task.startTime) : undefined}
+      highlight={
+        minutesAway === null
+          ? undefined
+          : t('today.startsIn', { length: formatDuration(minutesAway) })
+      }
+      startsUnfolded
+      Gesture={SwipeActions}
+    />
   );
 });

@@ -1,7 +1,6 @@
 import type { Task } from '../../types/task';
 import type { Day } from '../../types/time';
-import { shiftDay } from '../../utils/days';
-import { isSmallHours } from '../../utils/plannerDay';
+import { isPlannedFor } from '../../utils/plannerDay';
 import { followsParent } from '../tasks/family';
 import { byDayAndTime } from '../tasks/order';
 import { isOpen, type TaskIndex } from '../tasks/taskIndex';
@@ -11,10 +10,7 @@ export type DayPlan = { timed: Task[]; anyTime: Task[] };
 
 /** What is planned for the day and its night, and whatever else was finished on it. */
 export function dayPlan(tasks: TaskIndex, day: Day, dayStartHour: number): DayPlan {
-  const nextDay = shiftDay(day, 1);
-  const isPlanned = ({ date, startTime }: Task) =>
-    date === day ||
-    (date === nextDay && startTime !== null && isSmallHours(startTime, dayStartHour));
+  const isPlanned = isPlannedFor(day, dayStartHour);
   const belongs = (task?: Task) =>
     task !== undefined && (isOpen(task) ? isPlanned(task) : task.finishedOn === day);
   const isTimed = (task: Task) => task.startTime !== null && isPlanned(task);

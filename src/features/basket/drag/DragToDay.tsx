@@ -4,18 +4,17 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useBottomClearance } from '../../../components/column';
+import { HOLD_MS } from '../../../components/taps';
 import { useRun } from '../../../components/useRun';
 import { useServices } from '../../../services/services';
 import { useAppSelector } from '../../../store/hooks';
 import { selectToday } from '../../../store/selectors';
 import type { Task } from '../../../types/task';
 import { shiftDay } from '../../../utils/days';
-import { planTasks } from '../../tasks/commands';
+import { moveToDay } from '../../tasks/commands';
 import { DragContext } from './dragContext';
 import { DragOverlay } from './DragOverlay';
 import { TARGET_HEIGHT, targetUnder, type Target } from './targets';
-
-const HOLD_MS = 350;
 
 type Props = { children: ReactNode };
 
@@ -40,13 +39,7 @@ export function DragToDay({ children }: Props) {
 
       function release(over: Target | null) {
         setLifted(null);
-        if (over)
-          void run(
-            planTasks([task], {
-              date: over === 'today' ? today : shiftDay(today, 1),
-              startTime: null,
-            }),
-          );
+        if (over) void run(moveToDay([task], over === 'today' ? today : shiftDay(today, 1)));
       }
 
       return Gesture.Pan()
