@@ -2,12 +2,9 @@ import { isHiddenFromAccessibility, screen } from '@testing-library/react-native
 import { sampleData } from '../dev/data/sample';
 import { DEFAULT_SETTINGS } from '../src/types/settings';
 import { openApp, tap } from './support/app';
+import { recordsOf } from './support/backup';
 import { MONDAY } from './support/records';
 import { SCREEN_PATHS } from './support/screenPaths';
-
-const sample = Object.fromEntries(
-  Object.entries(sampleData(MONDAY)).map(([table, { save }]) => [table, save]),
-);
 
 /** What can be tapped or typed in, and lacks a name or a role. */
 function unnamedControls() {
@@ -24,7 +21,7 @@ function unnamedControls() {
 }
 
 it.each(Object.entries(SCREEN_PATHS))('names every control on %s', async (_, [tab, ...buttons]) => {
-  await openApp({ ...sample, settings: {} });
+  await openApp(recordsOf(sampleData(MONDAY)));
   await tap(tab, 'tab');
   for (const button of buttons) await tap(button);
 

@@ -44,7 +44,9 @@ async function makeFixtures() {
     tasks: [...records.tasks, synced],
   });
   const sqlite = await openSqlite();
-  await createDatabase(async () => sqlite).queue((sql) => replaceAllRecords(sql, tables));
+  await createDatabase(async () => sqlite).queue((sql) =>
+    sql.withTransactionAsync(() => replaceAllRecords(sql, tables)),
+  );
   await sqlite.execAsync(`INSERT INTO orphanedReminders (id) VALUES ('orphan')`);
 
   const files = createFilesStandIn();

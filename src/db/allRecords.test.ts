@@ -14,7 +14,7 @@ it.each([0, 2000, 2001])('writes and reads %i records in their order', async (co
   const { sqlite } = await aPhone();
   const { tables } = aBackup({ tasks: manyTasks(count) });
 
-  await replaceAllRecords(sqlite, tables);
+  await sqlite.withTransactionAsync(() => replaceAllRecords(sqlite, tables));
 
   expect(await readAllRecords(sqlite)).toEqual(tables);
 });
@@ -32,7 +32,7 @@ it('takes a step whose parent comes in a later batch', async () => {
   const [parent, step] = aFamily('Paint', ['Sand']);
   const { tables } = aBackup({ tasks: [step, ...manyTasks(2000), parent] });
 
-  await replaceAllRecords(phone.sqlite, tables);
+  await phone.sqlite.withTransactionAsync(() => replaceAllRecords(phone.sqlite, tables));
 
   expect(await phone.stored('tasks')).toHaveLength(2002);
 });
@@ -53,7 +53,7 @@ it('scrubs every title and note from the bytes of the file', async () => {
   const textsInFile = () => texts.filter((text) => Buffer.from(sqlite.file()).includes(text));
   expect(textsInFile()).toEqual(texts);
 
-  await deleteAllRecords(sqlite);
+  await sqlite.withTransactionAsync(() => deleteAllRecords(sqlite));
   await scrubDeletedText(sqlite);
 
   expect(textsInFile()).toEqual([]);

@@ -1,3 +1,4 @@
+// Replacing and deleting belong inside a transaction, which is what defers the foreign keys.
 // orphanedReminders is left alone here: it lists reminders that are still to be taken off this phone.
 import type { AllRecords } from '../types/backup';
 import type { Records, TableName } from '../types/change';
@@ -43,16 +44,14 @@ async function emptyTables(sql: Sql, names: TableName[]): Promise<void> {
 }
 
 /** Ticks that were counted stay counted, so one that the watch sends again finishes nothing. */
-export function replaceAllRecords(sql: Sql, records: AllRecords): Promise<void> {
+export async function replaceAllRecords(sql: Sql, records: AllRecords): Promise<void> {
   const replaced = TABLE_NAMES.filter((name) => name !== 'appliedTicks');
-  return sql.withTransactionAsync(async () => {
-    await emptyTables(sql, replaced);
-    for (const name of TABLE_NAMES) await fillTable(sql, name, records);
-  });
+  await emptyTables(sql, replaced);
+  for (const name of TABLE_NAMES) await fillTable(sql, name, records);
 }
 
 export function deleteAllRecords(sql: Sql): Promise<void> {
-  return sql.withTransactionAsync(() => emptyTables(sql, TABLE_NAMES));
+  return emptyTables(sql, TABLE_NAMES);
 }
 
 /** Rebuilds the file and empties the write-ahead log, which still holds the pages as they were. */

@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openApp, settle, tap, type } from '../../test/support/app';
+import { openApp, returnAt, settle, tap, type } from '../../test/support/app';
 import { aCheckIn, MONDAY, SUNDAY, TUESDAY } from '../../test/support/records';
 
 const HINT = /at most 3 tasks/;
@@ -128,4 +128,15 @@ describe('the low-energy hint', () => {
 
     expect(screen.queryByText(HINT)).toBeNull();
   });
+});
+
+it('saves an edit that was left open overnight to the day it belongs to', async () => {
+  const phone = await openApp({ checkIns: [aCheckIn(MONDAY)] });
+  await tap(/Change your check-in/);
+  await tap('Rough', 'radio');
+
+  await returnAt(phone, `${TUESDAY}T08:00`);
+  await tap('Save');
+
+  expect(await phone.stored('checkIns')).toMatchObject([{ date: MONDAY, mood: 1 }]);
 });

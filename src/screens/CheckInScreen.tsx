@@ -33,11 +33,15 @@ export function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>) {
   const { field: energy } = useController({ control: form.control, name: 'energy' });
   const close = useClose();
   const leave = useLeaveGuard(form.formState.dirtyFields.note === true);
-  const saving = useSave(form, saveCheckIn, () => {
-    leave();
-    navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
-  });
-  useSkipOnLeave();
+  const saving = useSave(
+    form,
+    (answers) => saveCheckIn(answers, earlier?.date),
+    () => {
+      leave();
+      navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+    },
+  );
+  useSkipOnLeave(earlier === undefined);
 
   return (
     <Page

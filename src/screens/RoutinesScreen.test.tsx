@@ -32,7 +32,7 @@ describe('the list', () => {
     await openRoutines(stretch);
 
     expect(screen.getByRole('button', { name: 'Stretch' })).toHaveAccessibilityValue({
-      text: '42 times shown up',
+      text: 'Every day · 42 times shown up',
     });
   });
 

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { dentist } from '../../test/support/alerts';
 import { pressBack } from '../../test/support/androidBack';
 import { openApp, openAppOn, tap } from '../../test/support/app';
+import { aBackup, asFile } from '../../test/support/backup';
 import { aPhone } from '../../test/support/phone';
 import { metrics } from '../theme';
 
@@ -137,4 +139,16 @@ describe('finishing', () => {
 
     expect(heading('How are you arriving today?')).toBeOnTheScreen();
   });
+});
+
+it('restores a backup on a new phone, and asks about the alerts in it', async () => {
+  const phone = await aPhone(FRESH);
+  phone.notifications.resetPermission();
+  phone.files.handIn(asFile(aBackup({ tasks: [dentist] })));
+  await openPermissionsOn(phone);
+
+  await tap('I have a backup');
+  await tap('Replace everything');
+
+  expect(phone.notifications.scheduled()).toMatchObject([{ title: 'Dentist' }]);
 });

@@ -4,25 +4,17 @@ import { CardRows } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { useAppDispatch } from '../../store/hooks';
-import type { Backup } from '../../types/backup';
 import { AttemptRow } from './AttemptRow';
-import { pickBackup } from './commands';
 import { EraseDialog } from './EraseDialog';
 import { RestoreDialog } from './RestoreDialog';
-import { useAttempt } from './useAttempt';
 import { useExport } from './useExport';
+import { usePickedBackup } from './usePickedBackup';
 
 export function DataSection() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const [backup, setBackup] = useState<Backup | null>(null);
+  const { backup, picking, putDown } = usePickedBackup();
   const [askingToErase, setAskingToErase] = useState(false);
   const exporting = useExport();
-  const picking = useAttempt(
-    () => dispatch(pickBackup()).then(setBackup),
-    t('backup.refused.unread'),
-  );
 
   return (
     <Section title={t('backup.section')}>
@@ -36,7 +28,7 @@ export function DataSection() {
           onPress={() => setAskingToErase(true)}
         />
       </CardRows>
-      {backup && <RestoreDialog backup={backup} onClose={() => setBackup(null)} />}
+      {backup && <RestoreDialog backup={backup} onClose={putDown} />}
       {askingToErase && <EraseDialog onClose={() => setAskingToErase(false)} />}
     </Section>
   );

@@ -7,7 +7,9 @@ import { useAppSelector, useFormats } from '../../store/hooks';
 import type { Backup } from '../../types/backup';
 import { BackupContents } from './BackupContents';
 import { restoreBackup } from './commands';
+import { ExportFirst } from './ExportFirst';
 import { RewriteButtons } from './RewriteButtons';
+import { useExport } from './useExport';
 import { useRewrite } from './useRewrite';
 
 type Props = { backup: Backup; onClose: () => void };
@@ -19,6 +21,7 @@ export function RestoreDialog({ backup, onClose }: Props) {
   const stopsSync = [settings, ...backup.tables.settings].some(
     ({ remindersSync }) => remindersSync,
   );
+  const exporting = useExport();
   const rewrite = useRewrite(restoreBackup(backup), onClose);
 
   return (
@@ -30,7 +33,8 @@ export function RestoreDialog({ backup, onClose }: Props) {
       <BackupContents records={backup.tables} />
       <Text style={styles.warning}>{t('backup.restore.replaces')}</Text>
       {stopsSync && <Hint icon="bell">{t('backup.restore.stopsSync')}</Hint>}
-      <RewriteButtons action="restore" rewrite={rewrite} />
+      {settings.welcomed && <ExportFirst exporting={exporting} disabled={rewrite.busy} />}
+      <RewriteButtons action="restore" rewrite={rewrite} disabled={exporting.busy} />
     </Dialog>
   );
 }

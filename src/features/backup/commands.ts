@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import {
   deleteAllRecords,
   readAllRecords,
@@ -6,10 +7,13 @@ import {
 } from '../../db/allRecords';
 import type { Sql } from '../../db/sql';
 import { t } from '../../i18n';
-import { loadFrom, readMoment } from '../../store/load';
+import { loaded } from '../../store/events';
+import { readForStore, readMoment } from '../../store/load';
 import type { Outcome, Thunk } from '../../store/store';
 import type { AllRecords, Backup } from '../../types/backup';
 import { DEFAULT_SETTINGS } from '../../types/settings';
+import { askForAlerts } from '../alerts/commands';
+import { wantedAlerts } from '../alerts/wantedAlerts';
 import { catchUp } from '../rollover/catchUp';
 import { BackupError } from './BackupError';
 import { decodeBackup, encodeBackup } from './backupFile';
@@ -42,12 +46,16 @@ export function pickBackup(): Thunk<Backup | null> {
   };
 }
 
-/** Writes and loads in one turn, so that no queued change can work from the old records. */
+/** Writes and reads back in one transaction, so the store cannot be left showing the old records. */
 function rewrite(write: (sql: Sql) => Promise<void>): Thunk {
-  return async (dispatch, _, { db }) => {
+  return async (dispatch, _, { db, clock }) => {
     await db.queue(async (sql) => {
-      await write(sql);
-      await dispatch(loadFrom(sql));
+      let reloaded: UnknownAction | undefined;
+      await sql.withTransactionAsync(async () => {
+        await write(sql);
+        reloaded = loaded(await readForStore(sql, clock));
+      });
+      if (reloaded) dispatch(reloaded);
     });
     await dispatch(catchUp());
   };
@@ -64,8 +72,10 @@ function forThisPhone(records: AllRecords): AllRecords {
 }
 
 export function restoreBackup({ tables }: Backup): Thunk<Outcome> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     await dispatch(rewrite((sql) => replaceAllRecords(sql, forThisPhone(tables))));
+    // A new phone has not been asked about notifications yet.
+    if (wantedAlerts(getState()).length > 0) dispatch(askForAlerts()).catch(() => undefined);
     return { message: t('backup.restore.done') };
   };
 }

@@ -1,15 +1,13 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { useOneAtATime } from '../../components/useOneAtATime';
 import { BackupError } from './BackupError';
 
 /** Runs slow work once at a time, and keeps what went wrong: its cause if known, or else `fallback`. */
 export function useAttempt(work: () => Promise<void>, fallback: string) {
-  const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
 
-  async function start() {
-    if (running.current) return;
-    running.current = true;
+  const start = useOneAtATime(async () => {
     setBusy(true);
     setProblem(null);
     try {
@@ -17,9 +15,8 @@ export function useAttempt(work: () => Promise<void>, fallback: string) {
     } catch (error) {
       setProblem(error instanceof BackupError ? error.message : fallback);
     }
-    running.current = false;
     setBusy(false);
-  }
+  });
 
   return { start, busy, problem, dismiss: () => setProblem(null) };
 }

@@ -17,8 +17,6 @@ export function useRewrite(command: Command, onClose: () => void) {
   const dispatch = useAppDispatch();
   const notify = useNotify();
   const attempt = useAttempt(async () => {
-    // An Undo still on show would bring one of the old records back.
-    notify(null);
     await runAndTell(command, dispatch, notify);
     onClose();
   }, t('backup.notRewritten'));

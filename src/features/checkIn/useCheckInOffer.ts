@@ -5,20 +5,23 @@ import { AppState } from 'react-native';
 import { useStore } from 'react-redux';
 import { cameToFront } from '../../store/events';
 import type { State } from '../../store/store';
-import { selectCurrentSession } from '../focus/selectors';
+import { selectIsFocusing } from '../focus/selectors';
 import { selectIsCheckInWanted } from './selectors';
 
-/** Offers Check-in only as the app opens. If it opens on something else, the offer waits for next time. */
+/** Offers Check-in as the app opens or, if it opens on another screen, once that has closed. */
 export function useCheckInOffer(): void {
   const navigation = useNavigation();
   const store = useStore<State>();
 
   useEffect(() => {
+    let owed = true;
     function offer() {
       const state = store.getState();
-      const isBusy = !navigation.isFocused() || selectCurrentSession(state) !== undefined;
-      if (selectIsCheckInWanted(state) && !isBusy) navigation.navigate('CheckIn');
+      if (!owed || !navigation.isFocused() || selectIsFocusing(state)) return;
+      owed = false;
+      if (selectIsCheckInWanted(state)) navigation.navigate('CheckIn');
     }
+    const stopWatchingFocus = navigation.addListener('focus', offer);
 
     // iOS also comes to the front after Control Centre or a system question, which is not an open.
     let wasAway = false;
@@ -28,8 +31,9 @@ export function useCheckInOffer(): void {
     const onReturn = {
       actionCreator: cameToFront,
       effect() {
-        if (wasAway) offer();
+        owed ||= wasAway;
         wasAway = false;
+        offer();
       },
     };
 
@@ -38,6 +42,7 @@ export function useCheckInOffer(): void {
     return () => {
       store.dispatch(removeListener(onReturn));
       subscription.remove();
+      stopWatchingFocus();
     };
   }, [navigation, store]);
 }

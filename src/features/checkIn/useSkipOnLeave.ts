@@ -4,7 +4,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { skipCheckIn } from './commands';
 
 /** Leaving without an answer, by Skip or by Android's back, holds for the day. */
-export function useSkipOnLeave(): void {
+export function useSkipOnLeave(isFirstAnswer: boolean): void {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
 
@@ -12,10 +12,10 @@ export function useSkipOnLeave(): void {
     () =>
       navigation.addListener('beforeRemove', ({ data }) => {
         // A tapped alert can navigate past Check-in before the user has seen it.
-        if (data.action.type === 'NAVIGATE') return;
+        if (!isFirstAnswer || data.action.type === 'NAVIGATE') return;
         // If this is not saved, the only cost is that Check-in is offered again.
         dispatch(skipCheckIn()).catch(() => undefined);
       }),
-    [navigation, dispatch],
+    [navigation, dispatch, isFirstAnswer],
   );
 }

@@ -5,29 +5,28 @@ import { Tag } from '../../components/Tag';
 import { useRun } from '../../components/useRun';
 import { useAppSelector } from '../../store/hooks';
 import type { Task } from '../../types/task';
-import { freshCopyOf } from '../basket/anotherGo';
+import { freshCopyOf, isOpenAgain } from '../basket/anotherGo';
 import { haveAnotherGo } from '../basket/commands';
+import { selectTasks } from '../tasks/selectors';
 
-type Props = { task: Task };
+type Props = { task: Task; parentTitle?: string };
 
 /** The offer rests while the task is open again, so that it is not added twice. */
-export function AnotherGoOffer({ task }: Props) {
+export function AnotherGoOffer({ task, parentTitle }: Props) {
   const { t } = useTranslation();
   const run = useRun();
-  const { title } = freshCopyOf(task);
-  const isOpenAgain = useAppSelector((state) =>
-    state.tasks.some((other) => other.status === 'open' && other.title === title),
-  );
+  const tasks = useAppSelector(selectTasks);
+  const copy = freshCopyOf(task, parentTitle);
   return (
     <View style={styles.offer}>
-      {isOpenAgain ? (
+      {isOpenAgain(tasks, copy) ? (
         <Tag icon="rotateCcw" label={t('history.openAgain')} />
       ) : (
         <Chip
           icon="rotateCcw"
           label={t('basket.offers.yes')}
-          spokenLabel={t('basket.offers.yesTo', { title })}
-          onPress={() => run(haveAnotherGo(task))}
+          spokenLabel={t('basket.offers.yesTo', { title: copy.title })}
+          onPress={() => run(haveAnotherGo(task, parentTitle))}
         />
       )}
     </View>

@@ -23,6 +23,7 @@ export function FruitList({ fruit, renderBelow }: Props) {
           <Row
             accessible
             title={item.title}
+            detail={item.parentTitle}
             leading={<StatusMark status={item.status} />}
             trailing={<StatusTag status={item.status} />}
           />
@@ -32,7 +33,7 @@ export function FruitList({ fruit, renderBelow }: Props) {
       {fruit.length > limit && (
         <Button
           kind="link"
-          label={t('history.showMore')}
+          label={t('common.showMore')}
           onPress={() => setLimit(limit + ROWS_AT_A_TIME)}
         />
       )}

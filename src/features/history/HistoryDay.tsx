@@ -25,9 +25,9 @@ export function HistoryDay({
   const isEmpty = fruit.length === 0 && !checkIn && !gladNote;
   const when = day === useAppSelector(selectToday) ? 'today' : 'past';
 
-  function renderOffer({ id }: Fruit) {
+  function renderOffer({ id, parentTitle }: Fruit) {
     const task = worthAnotherGo.find((offered) => offered.id === id);
-    return task && <AnotherGoOffer task={task} />;
+    return task && <AnotherGoOffer task={task} parentTitle={parentTitle} />;
   }
 
   return (

@@ -6,7 +6,7 @@ import { dayOfMonth, daysFrom, shiftDay, shiftMonth } from '../../utils/days';
 import { isWorthAnotherGo } from '../basket/anotherGo';
 import { summaryOf, type DaySummary } from './daySummary';
 
-export type MonthHistory = { days: Map<Day, DaySummary>; worthAnotherGo: Task[] };
+type MonthHistory = { days: Map<Day, DaySummary>; worthAnotherGo: Task[] };
 
 /** Reads the month that starts on `first`. */
 export async function readMonth(sql: Sql, first: Day): Promise<MonthHistory> {

@@ -10,15 +10,15 @@ import { readMonth } from './readMonth';
 export function useHistory() {
   const today = useAppSelector(selectToday);
   const [month, setMonth] = useState(firstOfMonth(today));
-  const [selected, select] = useState<Day | null>(today);
+  const [selected, setSelected] = useState<Day | null>(today);
   const answer = useDatabaseQuery(useCallback((sql) => readMonth(sql, month), [month]));
 
   function showMonth(first: Day) {
     setMonth(first);
-    select(null);
+    setSelected(null);
   }
 
-  return { ...answer, today, month, showMonth, selected, select };
+  return { ...answer, today, month, showMonth, selected, select: (day: Day) => setSelected(day) };
 }
 
 export type History = ReturnType<typeof useHistory>;

@@ -10,6 +10,7 @@ import { useAppSelector, useFormats } from '../../store/hooks';
 import { routineSchema, type RoutineFields } from '../../types/routine';
 import { weekdayOf } from '../../utils/days';
 import { toggled } from '../../utils/lists';
+import { AlertsOffHint } from '../alerts/AlertsOffHint';
 import { selectThisWeek } from './selectors';
 
 const SCHEDULE_TYPES = routineSchema.shape.scheduleType.options;
@@ -87,13 +88,14 @@ export function ScheduleFields({ control }: Props) {
       <Section title={t('routines.editor.time')}>
         <ChipRow>
           <Chip
-            label={t('routines.editor.anyTime')}
+            label={t('time.anyTime')}
             selected={timeOfDay.value === null}
             onPress={() => timeOfDay.onChange(null)}
           />
           <TimeChip value={timeOfDay.value} onChange={timeOfDay.onChange} />
         </ChipRow>
         <Text variant="detail">{t('routines.editor.timeHint')}</Text>
+        {timeOfDay.value !== null && <AlertsOffHint />}
       </Section>
     </>
   );

@@ -41,14 +41,18 @@ export function editRoutine({ id }: Routine, fields: RoutineFields): Thunk<Outco
   });
 }
 
-export function deleteRoutine({ id, title }: Routine): Thunk<Outcome> {
-  return async (dispatch, _, { clock }) => {
-    await dispatch(changeRoutine(id, { deletedAt: clock.now() }));
-    return {
-      message: t('routines.deleted', { title }),
-      undo: asUndo(changeRoutine(id, { deletedAt: null })),
-    };
-  };
+/** A routine that has earned fruit keeps its row, for History to name. */
+export function deleteRoutine(routine: Routine): Thunk<Outcome> {
+  const remove = commit(({ now }) => ({
+    routines:
+      routine.showUpCount > 0
+        ? { save: [{ ...routine, deletedAt: now.instant }] }
+        : { remove: [routine.id] },
+  }));
+  return withOutcome(remove, {
+    message: t('routines.deleted', { title: routine.title }),
+    undo: asUndo(commit(() => ({ routines: { save: [routine] } }))),
+  });
 }
 
 /** It has no outcome if the routine was already logged today. */

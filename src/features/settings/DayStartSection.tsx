@@ -6,7 +6,7 @@ import { useRun } from '../../components/useRun';
 import { useAppSelector, useFormats } from '../../store/hooks';
 import { toTime } from '../../utils/times';
 import { ChoiceRow } from './ChoiceRow';
-import { changeSettings } from './commands';
+import { changeDayStart } from './commands';
 
 const HOURS = [0, 1, 2, 3, 4, 5, 6];
 
@@ -29,7 +29,7 @@ export function DayStartSection() {
               key={dayStartHour}
               label={formats.time(toTime(dayStartHour * 60))}
               selected={dayStartHour === chosen}
-              onPress={() => run(changeSettings({ dayStartHour }))}
+              onPress={() => run(changeDayStart(dayStartHour))}
             />
           ))}
         </ChoiceRow>

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { announce } from '../../components/announce';
 import { useAppearance } from '../../components/appearance';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
@@ -26,9 +27,7 @@ export function Intro({ onFinished }: Props) {
     setCurrent(index);
     pager.current?.scrollTo({ x: index * width, animated: !reducedMotion });
     // A screen reader stays on Next, so it would not notice the new card.
-    AccessibilityInfo.announceForAccessibility(
-      `${t(`welcome.cards.${name}.title`)}. ${t(`welcome.cards.${name}.body`)}`,
-    );
+    announce(`${t(`welcome.cards.${name}.title`)}. ${t(`welcome.cards.${name}.body`)}`);
   }
 
   // Only passing halfway counts, or the start of a slide would take back the tap that began it.
@@ -46,7 +45,12 @@ export function Intro({ onFinished }: Props) {
       footer={
         <>
           <Dots current={current} total={CARDS.length} />
-          <Button kind="main" label={t('welcome.next')} onPress={() => turnTo(current + 1)} />
+          <Button
+            kind="main"
+            label={t('welcome.next')}
+            repeats={current < CARDS.length - 1}
+            onPress={() => turnTo(current + 1)}
+          />
           <Button kind="link" label={t('common.skip')} onPress={onFinished} />
         </>
       }

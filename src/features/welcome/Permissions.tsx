@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { useServices } from '../../services/services';
+import { HaveBackupButton } from '../backup/HaveBackupButton';
 import { BathScene } from '../bath/BathScene';
 import { allowAlerts, allowReminders } from './commands';
 import { PermissionCard } from './PermissionCard';
@@ -14,7 +15,14 @@ export function Permissions({ onFinished }: Props) {
   const { t } = useTranslation();
   const { reminders } = useServices();
   return (
-    <Page footer={<Button kind="main" label={t('welcome.finish')} onPress={onFinished} />}>
+    <Page
+      footer={
+        <>
+          <Button kind="main" label={t('welcome.finish')} onPress={onFinished} />
+          <HaveBackupButton />
+        </>
+      }
+    >
       <View style={styles.greeting}>
         <View style={styles.portrait}>
           <BathScene fruitCount={1} framing="portrait" />
