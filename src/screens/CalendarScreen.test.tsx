@@ -83,7 +83,7 @@ describe('looking', () => {
     await openCalendar();
     await tap('Previous week');
 
-    await tap('Go to today');
+    await tap('Go to now');
 
     expect(shownDay()).toHaveAccessibleName('Monday 11 January');
   });

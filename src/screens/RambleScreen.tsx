@@ -5,11 +5,11 @@ import { EmptyState } from '../components/EmptyState';
 import { PageHeader } from '../components/Header';
 import { Hint } from '../components/Hint';
 import { Page } from '../components/Page';
+import { SaveButton } from '../components/SaveButton';
 import { useLeaveGuard } from '../components/useLeaveGuard';
 import { useSave } from '../components/useSave';
 import { keepDrafts } from '../features/ramble/commands';
 import { DraftList } from '../features/ramble/DraftList';
-import { KeepButton } from '../features/ramble/KeepButton';
 import { SpeechHint } from '../features/ramble/SpeechHint';
 import { TranscriptCard } from '../features/ramble/TranscriptCard';
 import { useDrafts } from '../features/ramble/useDrafts';
@@ -36,8 +36,9 @@ export function RambleScreen() {
   const saving = useSave(drafting.form, ({ drafts }) => keepDrafts(drafts), moveOn);
 
   const isPlanCurrent = !transcript.listening && plan?.madeFrom === transcript.text;
+  const kept = drafting.drafts.filter((draft) => draft.keep).length;
   const footer = isPlanCurrent ? (
-    <KeepButton count={drafting.drafts.filter((draft) => draft.keep).length} saving={saving} />
+    <SaveButton label={t('ramble.keep', { count: kept })} saving={saving} disabled={kept === 0} />
   ) : (
     <Button
       kind="main"

@@ -31,20 +31,31 @@ const ANDROID_13 = 33;
 const LAST_WORDS_WAIT_MS = 1500;
 const AWAKE_TAG = 'speech';
 
+/** The phone's own tag, such as en-NL, may not be on offer. Then the same language will do. */
+function closestTo(offered: string[]): string | undefined {
+  const [{ languageTag, languageCode }] = getLocales();
+  return (
+    offered.find((tag) => tag === languageTag) ??
+    offered.find((tag) => tag.startsWith(`${languageCode}-`))
+  );
+}
+
 /** A language that is recognised without a network, or why there is none. */
 async function findOnDeviceLanguage(): Promise<{ lang: string } | { problem: SpeechProblem }> {
-  const [{ languageTag, languageCode }] = getLocales();
-  if (!recogniser.supportsOnDeviceRecognition()) return { problem: 'unavailable' };
-  // iOS vouches only for the phone's own language.
-  if (Platform.OS !== 'android') return { lang: languageTag };
-  if (Platform.Version < ANDROID_13) return { problem: 'unavailable' };
+  const isOldAndroid = Platform.OS === 'android' && Platform.Version < ANDROID_13;
+  if (isOldAndroid || !recogniser.supportsOnDeviceRecognition()) return { problem: 'unavailable' };
 
+  // iOS lists every language as installed. Our patch makes it refuse one that is not.
   const { locales, installedLocales } = await recogniser.getSupportedLocales({});
-  const lang =
-    installedLocales.find((tag) => tag === languageTag) ??
-    installedLocales.find((tag) => tag.startsWith(`${languageCode}-`));
+  const lang = closestTo(installedLocales);
   if (lang) return { lang };
-  return { problem: locales.includes(languageTag) ? 'needsLanguage' : 'unavailable' };
+  return { problem: closestTo(locales) ? 'needsLanguage' : 'unavailable' };
+}
+
+/** The library leaves its audio session active on iOS, which would keep the user's music stopped. */
+async function giveBackAudio(): Promise<void> {
+  if (Platform.OS === 'ios')
+    recogniser.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
 }
 
 function problemFor(errorCode: string): SpeechProblem | null {
@@ -144,7 +155,7 @@ async function listen(listener: SpeechListener, stopped: AbortSignal) {
   try {
     return await recognise(ready.lang, listener, stopped);
   } finally {
-    deactivateKeepAwake(AWAKE_TAG).catch(() => undefined);
+    void Promise.allSettled([deactivateKeepAwake(AWAKE_TAG), giveBackAudio()]);
   }
 }
 
@@ -167,7 +178,8 @@ export const phoneSpeech: SpeechService = {
   },
   stop: () => turn.abort(),
   async downloadLanguage() {
-    await recogniser.androidTriggerOfflineModelDownload({ locale: getLocales()[0].languageTag });
+    const locale = closestTo((await recogniser.getSupportedLocales({})).locales);
+    if (locale) await recogniser.androidTriggerOfflineModelDownload({ locale });
   },
   openSettings: () => void Linking.openSettings().catch(() => undefined),
 };

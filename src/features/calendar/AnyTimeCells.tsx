@@ -27,7 +27,7 @@ export function AnyTimeCells({ tasks, onOpenDay }: Props) {
   return (
     <View style={[styles.row, { paddingHorizontal: margin }]}>
       <BoardText lines={2} style={{ width: gutter - margin }}>
-        {t('calendar.anyTime')}
+        {t('time.anyTime')}
       </BoardText>
       <Zone name="anyTime" style={styles.cells}>
         {days.map((day) => (

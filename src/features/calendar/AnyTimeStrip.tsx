@@ -29,7 +29,7 @@ export function AnyTimeStrip({ tasks }: Props) {
 
   return (
     <Zone name="anyTime" style={styles.strip}>
-      <BoardText style={styles.name}>{t('calendar.anyTime')}</BoardText>
+      <BoardText style={styles.name}>{t('time.anyTime')}</BoardText>
       <FlatList
         key={day}
         horizontal

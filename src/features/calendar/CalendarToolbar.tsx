@@ -44,17 +44,19 @@ export function CalendarToolbar({ onDay, onPresent, drawerOpen, onToggleDrawer }
       <RoundButton
         kind="bare"
         icon="chevronLeft"
+        repeats
         label={t('calendar.previousWeek')}
         onPress={() => onDay(shiftDay(day, -7))}
       />
-      <Tappable label={t('calendar.goToToday')} onPress={goToPresent} style={styles.button}>
+      <Tappable label={t('calendar.goToNow')} onPress={goToPresent} style={styles.button}>
         <BoardText strong colour="accent">
-          {t('time.today')}
+          {t('calendar.now')}
         </BoardText>
       </Tappable>
       <RoundButton
         kind="bare"
         icon="chevronRight"
+        repeats
         label={t('calendar.nextWeek')}
         onPress={() => onDay(shiftDay(day, 7))}
       />

@@ -1,9 +1,11 @@
 import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '../../components/RoundButton';
 import { Text } from '../../components/Text';
 import { useRun } from '../../components/useRun';
+import { useServices } from '../../services/services';
 import { useAppSelector } from '../../store/hooks';
 import { metrics } from '../../theme';
 import { FOCUS_MINUTES, type FocusSession } from '../../types/focusSession';
@@ -26,6 +28,12 @@ export function FocusRun({ session }: Props) {
   const phase = useTimerReading(session, phaseOf);
   const ended = phase === 'timeUp' || phase === 'endedEarly';
   const lengths = { length: formatDuration(session.plannedMin), extra: FOCUS_MINUTES.extra };
+
+  // Notifications may be off, and a phone on the desk would then just go dark.
+  const { haptics } = useServices();
+  useEffect(() => {
+    if (phase === 'timeUp') haptics.timeUp();
+  }, [phase, haptics]);
 
   return (
     <>

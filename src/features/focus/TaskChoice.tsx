@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import { themedStyles } from '../../components/appearance';
+import { Keyboard } from 'react-native';
 import { CardRows } from '../../components/Card';
-import { pickStyles } from '../../components/pickStyles';
-import { Row } from '../../components/Row';
+import { OptionRow } from '../../components/OptionRow';
 import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { useAppSelector, useFormats } from '../../store/hooks';
@@ -20,7 +18,6 @@ type Props = { taskId: string | null; onChange: (taskId: string | null) => void 
 /** A handful of likely tasks, and a search for any other. */
 export function TaskChoice({ taskId, onChange }: Props) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const formats = useFormats();
   const tasks = useAppSelector(selectTasks);
   const open = useAppSelector(selectTasksToFocusOn);
@@ -29,7 +26,7 @@ export function TaskChoice({ taskId, onChange }: Props) {
   const [topId, setTopId] = useState(taskId);
 
   const words = searchWords(query);
-  const found = words.length > 0 ? open.filter((task) => matches(words, task, [])) : open;
+  const found = words.length > 0 ? open.filter((task) => matches(words, task)) : open;
   const top = found.filter((task) => task.id === topId);
   const offered = [...top, ...found.filter((task) => task.id !== topId)].slice(0, MOST_OFFERED);
 
@@ -42,13 +39,11 @@ export function TaskChoice({ taskId, onChange }: Props) {
 
   function option(id: string | null, title: string, detail?: string) {
     return (
-      <Row
+      <OptionRow
         key={id}
-        role="radio"
-        aria-checked={id === taskId}
         title={title}
         detail={detail}
-        leading={<View style={pickStyles(styles, 'dot', { chosen: id === taskId })} />}
+        chosen={id === taskId}
         onPress={() => choose(id)}
       />
     );
@@ -73,8 +68,3 @@ export function TaskChoice({ taskId, onChange }: Props) {
     </>
   );
 }
-
-const useStyles = themedStyles((colours) => ({
-  dot: { borderColor: colours.outline, borderRadius: 11, borderWidth: 1.25, height: 22, width: 22 },
-  chosen: { borderColor: colours.accent, borderWidth: 7 },
-}));

@@ -8,6 +8,8 @@ import { selectTodaysPlan } from '../today/selectors';
 export const selectCurrentSession = (state: State) =>
   state.focusSessions.find((session) => session.state !== 'finished');
 
+export const selectIsFocusing = (state: State) => selectCurrentSession(state) !== undefined;
+
 /** Every open task, with today's and their steps first. */
 export const selectTasksToFocusOn = createSelector(
   [selectTasks, selectTodaysPlan],

@@ -13,7 +13,7 @@ export function secondsLeft(session: FocusSession, now: Instant): number {
 }
 
 /** A run that is `endedEarly` or `timeUp` waits for Done, Tried or Keep going. */
-export type Phase = 'running' | 'paused' | 'endedEarly' | 'timeUp';
+type Phase = 'running' | 'paused' | 'endedEarly' | 'timeUp';
 
 export function phaseOf(session: FocusSession, now: Instant): Phase {
   if (secondsLeft(session, now) === 0) return 'timeUp';

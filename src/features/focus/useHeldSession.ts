@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/confirm';
@@ -14,6 +14,7 @@ export function useHeldSession(): FocusSession | undefined {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const close = useClose();
+  const inFront = useIsFocused();
   const run = useRun();
   const current = useAppSelector(selectCurrentSession);
 
@@ -22,8 +23,8 @@ export function useHeldSession(): FocusSession | undefined {
   });
 
   useEffect(() => {
-    if (!current) close();
-  }, [close, current]);
+    if (!current && inFront) close();
+  }, [close, current, inFront]);
 
   // A session that has just closed is still drawn while the screen slides away.
   const [drawn, setDrawn] = useState(current);

@@ -24,7 +24,7 @@ export function SpeechHint({ problem }: Props) {
         {t(`ramble.problems.${problem}`)}
       </Hint>
       {problem === 'denied' && (
-        <Button kind="link" label={t('ramble.openSettings')} onPress={speech.openSettings} />
+        <Button kind="link" label={t('common.openSettings')} onPress={speech.openSettings} />
       )}
       {problem === 'needsLanguage' && (
         <Button kind="link" icon="download" label={t('ramble.download')} onPress={download} />

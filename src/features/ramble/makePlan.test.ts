@@ -124,11 +124,24 @@ describe('times', () => {
     ['workshop 2-4pm tomorrow', 'Workshop 2-4pm, 01-08 14:00'],
     ['finish report by 5pm today', 'Finish report by 5pm, 01-07'],
     ['put on sun cream at 3pm', 'Put on sun cream, 01-07 15:00'],
+    ['buy night cream tomorrow at 10', 'Buy night cream, 01-08 10:00'],
+    ['dinner prep tomorrow at 11', 'Dinner prep, 01-08 11:00'],
+    ['morning run tomorrow at 6', 'Morning run, 01-08 06:00'],
+    ['meet Sam at 3 outside the cafe', 'Meet Sam outside the cafe, 01-07 15:00'],
+    ['return the shoes I bought on Saturday', 'Return the shoes I bought on Saturday'],
+    ['Vet tomorrow at 3. Then gym at 5', 'Vet, 01-08 15:00 · Gym, 01-08 17:00'],
     ['call April at 3pm', 'Call April, 01-07 15:00'],
     ['meet on the 3rd floor at 3', 'Meet on the 3rd floor, 01-07 15:00'],
   ])('"%s" becomes %s', (said, drafts) => {
     expect(drafted(said)).toBe(drafts);
   });
+});
+
+test.each([
+  ['2027-01-07T22:00', 'call the bank at 9 in the morning'],
+  ['2027-01-08T00:30', 'call the bank this morning at 9'],
+])('said at %s, "%s" is for the morning to come', (now, said) => {
+  expect(drafted(said, at(now))).toBe('Call the bank, 01-08 09:00');
 });
 
 describe('days', () => {

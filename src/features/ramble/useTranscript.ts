@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useServices } from '../../services/services';
 import type { SpeechProblem } from '../../services/speech';
 
@@ -18,7 +19,7 @@ export function useTranscript() {
   const [problem, setProblem] = useState<SpeechProblem | null>(null);
   const openTurn = useRef<Turn | null>(null);
 
-  useEffect(() => () => speech.stop(), [speech]);
+  useFocusEffect(useCallback(() => () => speech.stop(), [speech]));
 
   function listen() {
     if (openTurn.current) return;
@@ -38,7 +39,9 @@ export function useTranscript() {
           heard = withPhrase(heard, words);
           show(heard);
         },
-        error: setProblem,
+        error(trouble) {
+          if (!turn.typedOver) setProblem(trouble);
+        },
         end() {
           openTurn.current = null;
           setListening(false);

@@ -20,7 +20,7 @@ function destinationOf({ task, target }: Drag, formats: Formats): string | null 
     case 'day':
       return formats.plan({ date: target.day, startTime: task.startTime });
     case 'anyTime':
-      return joinDetails(formats.day(target.day), t('calendar.anyTime'));
+      return joinDetails(formats.day(target.day), t('time.anyTime'));
     default:
       return t(`calendar.drops.${target.kind}`);
   }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Tappable } from '../../../components/Tappable';
+import { HOLD_MS } from '../../../components/taps';
 import { useAppSelector, useFormats } from '../../../store/hooks';
 import type { Task } from '../../../types/task';
 import { joinDetails } from '../../../utils/formats';
@@ -10,7 +11,7 @@ import { selectTask } from '../../tasks/selectors';
 import { isOpen } from '../../tasks/taskIndex';
 import { describeTask } from '../wording';
 import type { Place } from './targets';
-import { HOLD_MS, useDragGesture, type Source } from './useDragGesture';
+import { useDragGesture, type Source } from './useDragGesture';
 
 // With a long press to answer, the end of a hold does not count as a tap.
 const leaveToDrag = () => undefined;

@@ -1,8 +1,11 @@
 import { t } from '../../../i18n';
 import type { Command } from '../../../store/store';
 import type { Plan, Task } from '../../../types/task';
+import { formatDuration } from '../../../utils/formats';
 import { toTime } from '../../../utils/times';
-import { editTask, planTasks } from '../../tasks/commands';
+import { changeTasks } from '../../tasks/changeTasks';
+import { planTasks } from '../../tasks/commands';
+import { edited } from '../../tasks/edit';
 import { SOMEDAY } from '../../tasks/plan';
 import type { Target } from './targets';
 
@@ -26,7 +29,12 @@ export function dropCommand({ task, fromDrawer, target }: Drag): Command | null 
       return fromDrawer ? null : move(task, SOMEDAY);
     case 'length': {
       const { durationMin } = target;
-      return durationMin === task.durationMin ? null : editTask(task, { durationMin });
+      if (durationMin === task.durationMin) return null;
+      const message = t('calendar.resized', {
+        title: task.title,
+        length: formatDuration(durationMin),
+      });
+      return changeTasks((input) => edited(input, task.id, { durationMin }), message);
     }
     case 'past':
       return async () => ({ message: t('calendar.pastDay') });

@@ -6,7 +6,7 @@ import { GRID_TOP, type Board } from '../board';
 
 const START_STEP = 15;
 const LENGTH_STEP = 5;
-/** The lowest third of a block resizes it, up to this many minutes of its height. */
+/** The lowest quarter of a block resizes it, up to this many minutes of its height. */
 const DEEPEST_EDGE = 20;
 
 export type Point = { x: number; y: number };
@@ -53,12 +53,12 @@ export function isOnGrid(target: Target): target is GridTarget {
   return target.kind === 'slot' || target.kind === 'length';
 }
 
-/** A block resizes from its lower edge and moves from anywhere else. */
+/** A block resizes from its lower edge and moves from anywhere else. Last night's tail only resizes. */
 export function holdOnBlock(place: Place, durationMin: number, grabbedAt: number): Hold {
   'worklet';
   const height = place.bottom - place.top;
-  const onEdge = grabbedAt >= height - Math.min(height / 3, DEEPEST_EDGE);
-  return { durationMin, grabbedAt, resizing: onEdge ? place : undefined };
+  const onEdge = grabbedAt >= height - Math.min(height / 4, DEEPEST_EDGE);
+  return { durationMin, grabbedAt, resizing: onEdge || place.start < 0 ? place : undefined };
 }
 
 function whatIsUnder(finger: Point, hold: Hold, { board, zones, scrollY }: Scene): Target {

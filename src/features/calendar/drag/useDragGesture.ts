@@ -1,14 +1,12 @@
 import { useEffect, useId, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
+import { HOLD_MS } from '../../../components/taps';
 import type { Task } from '../../../types/task';
 import { isOpen } from '../../tasks/taskIndex';
 import { useBoard } from '../board';
 import { useDragControls } from './DragProvider';
 import { holdOnBlock, NOWHERE, type Place, type Target } from './targets';
-
-/** A finger that moves sooner than this is scrolling. */
-export const HOLD_MS = 300;
 
 export type Source = 'drawer' | 'anyTime' | 'grid';
 

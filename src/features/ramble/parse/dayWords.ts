@@ -23,6 +23,10 @@ const TAKES_ON = /\b(?:work|start|focus|decide|notes|feedback|put|try) $/i;
 // "Monday's slides", "Friday week".
 const OWNS_OR_SHIFTS = /^(?:['’]s| week| fortnight| after next)\b/i;
 
+// "The shoes I bought on Saturday".
+const IN_THE_PAST = /\b(?:was|were|had|did|sent|bought|said|went|came|saw|met|ordered|borrowed)\b/i;
+const JOINS_DAYS = /^ ?(?:to|till|until|through|in|of|after|before|[–-]|) ?$/i;
+
 function isWeekday({ reading }: Mention): boolean {
   return reading.isCertain('weekday') && !reading.isCertain('day');
 }
@@ -80,6 +84,7 @@ function plansForDay(day: Mention, mentions: Mention[]): boolean {
   const { before, text, after } = day;
   if (isEmbedded(day) || introducesTopic(before)) return false;
   if (NAMED_OR_COUNTED.test(before) || OWNS_OR_SHIFTS.test(after)) return false;
+  if (isWeekday(day) && IN_THE_PAST.test(before)) return false;
   if (before === '' || endsPhrase(after)) return true;
   // A weekday can describe the next word, as in "Sunday roast". "Tomorrow" does so only in a name.
   if (TODAY_OR_TOMORROW.test(text) && text === text.toLowerCase()) return true;
@@ -90,7 +95,7 @@ function plansForDay(day: Mention, mentions: Mention[]): boolean {
 /** "Monday to Friday" and "Friday in two weeks" do not mean their first day. */
 function isSpanOfDays(first: Mention, second: Mention | undefined): boolean {
   const between = second && textBetween(first, second);
-  return /^ ?(?:to|till|until|through|in|of|after|before|[–-]|) ?$/i.test(between ?? '.');
+  return typeof between === 'string' && JOINS_DAYS.test(between);
 }
 
 /** After "next week" or "in March", Friday need not be the coming one. */

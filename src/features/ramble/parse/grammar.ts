@@ -3,8 +3,8 @@ const wordSet = (words: string) => new Set(words.split(/\s+/));
 // Words that start a new part of a sentence, so what comes before them describes nothing.
 const LINKING_WORDS = wordSet(`
   about actually after again and around as at because before between but by for from hopefully i
-  if in instead latest maybe next not on once or otherwise please probably re sharp so sometime
-  then this though to too unless via we when while with
+  if in instead latest maybe next not on once or otherwise outside please probably re regarding
+  sharp so sometime then this though to too unless via we when while with
   today tonight tomorrow tmrw monday tuesday wednesday thursday friday saturday sunday
 `);
 

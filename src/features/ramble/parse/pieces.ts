@@ -17,6 +17,7 @@ const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]\s*/;
 const SENTENCE_END = /(?<![.!?…;])[.!?…;]+(?=\s|$)|(?<=[.!?]["”’)]) |[•。]/;
 const AND_THEN =
   /\b(?<!now )and,?\s+then\b|,\s*then\b|\boh,? and\b|\band(?= I (?:also )?(?:need|have) to\b)/;
+const OPENS_WITH_THEN = /^ *(?:then|after that)\b/i;
 // "1. milk 2. eggs", on one line.
 const NEXT_NUMBER = / (?=\d\d?[.)] )(?<!\bat )(?<=(?:^|\n)1[.)] .*)/;
 const BREAKS = [LINE_BREAK, SENTENCE_END, AND_THEN, NEXT_NUMBER, /$/];
@@ -26,8 +27,11 @@ const ONE_NOTE = new RegExp(`.{1,${NOTES_LIMIT}}(?= |$)|.{1,${NOTES_LIMIT}}`, 'g
 // What can come before a full stop that ends no sentence.
 const NEVER_LAST = /(?:^\W*\d{1,3}|\b(?:dr|mr|mrs|ms|mx|prof|rev|mt|vs|approx|e\.g|i\.e))$/i;
 const SAINT = /\b(?:at|to|in|from|call|ring|visit|email) St$/i;
+// "Email J. Smith", but not "buy vitamin D. Call mum".
 const INITIAL = /(?<!\b(?:[Vv]itamin|[Pp]lan|[Ff]lat|[Pp]art|[Rr]oom)) (?:[A-Z]\.)*[A-Z]$/;
+// "Tomorrow at 3 p.m. call mum".
 const OPENING_TIME = /^\W*(?:(?:on )?\w+day,? |tomorrow,? |tonight,? )?(?:at )?[\d:.]+ ?[ap]\.m$/i;
+// These end a sentence unless what follows carries it on.
 const SOMETIMES_LAST =
   /(?:[ap]\.m|\b(?:etc|st|rd|ave|no|appt|dept|mins?|hrs?|ltd|jan|feb|aug|sept?|oct|nov|dec|mon|tues?|wed|thur?s?|fri|sat|sun))$/i;
 const CLOSING_WEEKDAY = new RegExp(`^ ${WEEKDAY}(?:$|[.!?\\r\\n])`, 'i');
@@ -63,6 +67,7 @@ export function splitIntoPieces(transcript: string): Piece[] {
 
     for (const said of text.slice(index, end).match(ONE_NOTE) ?? []) {
       const words = tidied(said);
+      if (follows === 'stop' && OPENS_WITH_THEN.test(said)) follows = 'then';
       if (words.length >= SHORTEST_PIECE) {
         pieces.push({ words, index, follows, endsInColon: said.trimEnd().endsWith(':') });
         follows = 'stop';

@@ -1,7 +1,7 @@
 import type { Plan } from '../../../types/task';
 import type { Day, Moment } from '../../../types/time';
 import { shiftDay } from '../../../utils/days';
-import { resolvePlan } from '../../../utils/plannerDay';
+import { partOfDay, resolvePlan } from '../../../utils/plannerDay';
 import { toTime } from '../../../utils/times';
 import { endsPhrase, introducesTopic } from './grammar';
 import { isEmbedded, isRightBefore, widened, type Mention, type Span } from './mentions';
@@ -18,10 +18,14 @@ const TAKES_AN_AMOUNT = /\b(?:look(?:ing)?|priced?|sell|valued|capped|set|stuck|
 const OTHER_ZONE = /^ (?:UTC|GMT|CES?T|[ECMP][SD]?T)\b/i;
 
 const MORNING = /morning/i;
+const SAYS_MORNING = /^morning |\bin the morning\b/i;
 const MORNING_TASK = /\b(?:breakfast|alarm|(?:wake|get) up)(?: tomorrow)? $/i;
-const EVENING = /\b(?:evening|tonight|night|dinner|supper|bed(?= at))\b/i;
+const EVENING = /evening|night/i;
+const EVENING_TASK = /\b(?:evening|night|dinner|supper)\b/i;
+const LATE_TASK = /\b(?:evening|night|dinner|supper|bed) $/i;
 const NIGHT = /night/i;
 const LAST_AFTERNOON_HOUR = 6;
+const LAST_DINNER_HOUR = 9;
 const NOON = 12;
 
 function clockOf({ reading }: Mention) {
@@ -44,7 +48,8 @@ function isUnmistakable(time: Mention): boolean {
 function plansForTime(time: Mention, days: Span[]): boolean {
   const { before, text, after } = time;
   if (isEmbedded(time) || OTHER_ZONE.test(after) || TAKES_AN_AMOUNT.test(before)) return false;
-  if (/\d or $/i.test(before) || /^ or \d/i.test(after)) return false;
+  const isOneOfTwo = /\d or $/i.test(before) || /^ or \d/i.test(after);
+  if (isOneOfTwo) return false;
 
   const isIntroduced = INTRODUCED.test(text);
   // "By 5pm" is when it has to be over, which makes a poor start.
@@ -56,7 +61,8 @@ function plansForTime(time: Mention, days: Span[]): boolean {
   if (isUnmistakable(time)) return isIntroduced || stands || dayBefore !== undefined;
 
   const hasMinutes = /\d[:.]\d/.test(text);
-  if (!stands || time.isRange || /^ (?:and|to) \d/i.test(after)) return false;
+  const runsOn = time.isRange || /^ (?:and|to) \d/i.test(after);
+  if (!stands || runsOn) return false;
   return hasMinutes ? isIntroduced || dayBefore !== undefined : isIntroduced && isOnDial(time);
 }
 
@@ -81,10 +87,13 @@ function hourOf(time: Mention, { date, dayText, now }: Setting): number {
 
   const whenText = `${dayText} ${time.text}`;
   if (hour === NOON) return NIGHT.test(whenText) ? 0 : NOON;
-  if (MORNING.test(whenText) || MORNING_TASK.test(time.before)) return hour;
+  if (MORNING.test(whenText) || SAYS_MORNING.test(time.before) || MORNING_TASK.test(time.before))
+    return hour;
   if (hour < LAST_AFTERNOON_HOUR && NIGHT.test(whenText)) return hour;
 
-  const saysEvening = EVENING.test(time.before + time.text + time.after) || EVENING.test(dayText);
+  // "Dinner with Sam at 7" is in the evening, and "dinner prep at 11" is not.
+  const suitsEvening = hour <= LAST_DINNER_HOUR && EVENING_TASK.test(time.before + time.after);
+  const saysEvening = EVENING.test(whenText) || LATE_TASK.test(time.before) || suitsEvening;
   const hasPassed = (date ?? now.date) === now.date && toTime(hour * 60 + minute) < now.time;
   return hour <= LAST_AFTERNOON_HOUR || saysEvening || hasPassed ? hour + NOON : hour;
 }
@@ -96,5 +105,8 @@ export function planAt(time: Mention, setting: Setting): Plan {
   // "Friday night at 1" is on Saturday's date.
   const isAfterMidnight = hour < LAST_AFTERNOON_HOUR && NIGHT.test(dayText + time.text);
   if (isAfterMidnight) return { date: shiftDay(date ?? now.today, 1), startTime };
-  return resolvePlan({ date, startTime }, now);
+  const plan = resolvePlan({ date, startTime }, now);
+  // Said in the evening, "wake up at 7" is for tomorrow.
+  const isNextMorning = date === null && hour < NOON && partOfDay(now) === 'evening';
+  return isNextMorning ? { date: shiftDay(now.today, 1), startTime } : plan;
 }

@@ -2,7 +2,7 @@ import { cutToFit, textLength } from '../../../utils/text';
 
 const LIST_MARK = /[-–—*+>·◦▪‣●○☐☑✓✔]+(?!\d)|#+ |\(?\d{1,3}[.)](?!\d)|[a-z]\) |\[[ x]?\]/;
 const OPENER =
-  /(?:oh|ok|okay|so(?! many| much)|and|also|then|plus|anyway|actually|yeah|after that|i think(?= i))(?![^ ,])|(?:well|right|like|first|next|finally),/;
+  /(?:oh|ok|okay|so(?! many| much)|and|also|then|plus(?=,| i )|anyway|actually|yeah|after that|i think(?= i))(?![^ ,])|(?:well|right|like|first|next|finally),/;
 const INTENTION =
   /(?:(?:i(?:['’]ve|['’]ll| have)? )?(?:(?:really|also|still|just) )?(?:need to|have to|got to|gotta|want to|ought to)|i (?:really |also )?(?:should|must)(?: really| probably)?|remind me to|remember to|(?:don['’]?t|do not|not) forget to)(?![^ ,])/;
 const PREAMBLE = new RegExp(
