@@ -41,7 +41,7 @@ describe('the app', () => {
     expect(plistAt('ios/Soak/Info.plist')[key]).toMatch(/^Soak .+\.$/);
   });
 
-  it('has only one usage text besides, which a release build strips', () => {
+  it('has only one usage text besides, and a build phase to strip it', () => {
     const others = Object.entries(plistAt('ios/Soak/Info.plist'))
       .filter(([key, text]) => key.endsWith('UsageDescription') && !text.startsWith('Soak'))
       .map(([key]) => key);

@@ -14,7 +14,7 @@ export function PermissionHint({ children }: Props) {
       <Hint announced>{children}</Hint>
       <Button
         icon="settings"
-        label={t('alerts.openSettings')}
+        label={t('common.openSettings')}
         onPress={notifications.openSettings}
       />
     </>

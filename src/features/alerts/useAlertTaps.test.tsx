@@ -68,3 +68,14 @@ it.each(['focus', 'routine'])('shows the focus run after a tap on a %s alert', a
 
   expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
 });
+
+it("gives its task an editor of its own, over another task's", async () => {
+  const phone = await openApp({ tasks: [...tasks, aTask('Tax', { date: MONDAY })] });
+  await tap('Tax');
+  await tap('Edit');
+
+  await tapAlert(phone, 'task');
+  await tap('Edit');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dentist');
+});

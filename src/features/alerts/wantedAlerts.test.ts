@@ -218,3 +218,11 @@ describe('with more alerts than a phone can hold', () => {
     expect(await titles(planner)).toEqual(days.slice(1, 46));
   });
 });
+
+it('keeps a place for a far-off task among many daily routines', async () => {
+  const routines = [...'ABCDE'].map((id) => ({ ...stretch, id }));
+
+  const planner = await aPlanner({ routines, tasks: [{ ...dentist, date: '2027-01-30' }] });
+
+  expect((await scheduled(planner)).at(-1).title).toBe('Dentist');
+});

@@ -14,6 +14,8 @@ import { hasReminder } from './hasReminder';
 
 /** Android holds 50 waiting alerts and iOS 64. This leaves room for the end of a focus run. */
 const MOST_WAITING = 45;
+/** Otherwise a few daily routines would crowd out a task that is two weeks off. */
+const KEPT_FOR_TASKS = 25;
 const ROUTINE_DAYS_AHEAD = 28;
 
 /** A task, or one day of a routine, at its time on the wall clock. */
@@ -84,10 +86,11 @@ function focusAlerts(session: FocusSession): Alert[] {
 export function wantedAlerts(state: State): Alert[] {
   const occasions = [...taskOccasions(state), ...routineOccasions(state)].sort(byWallClock);
   const passed = occasions.filter((occasion) => byWallClock(occasion, state.now) <= 0);
+  const ahead = occasions.slice(passed.length);
+  const reserved = ahead.filter(({ kind }) => kind === 'task').slice(0, KEPT_FOR_TASKS);
+  const waiting = [...new Set([...reserved, ...ahead])].slice(0, MOST_WAITING).sort(byWallClock);
   return [
     ...state.focusSessions.flatMap(focusAlerts),
-    ...occasions
-      .slice(0, passed.length + MOST_WAITING)
-      .map((occasion) => alertFor(state, occasion)),
+    ...[...passed, ...waiting].map((occasion) => alertFor(state, occasion)),
   ];
 }

@@ -2,7 +2,7 @@ import { aTick } from '../../../test/support/glance';
 import { aPhone } from '../../../test/support/phone';
 import { aPlanner, launchOn } from '../../../test/support/planner';
 import { aTask, MONDAY, TUESDAY, WEDNESDAY } from '../../../test/support/records';
-import { loadFrom } from '../../store/load';
+import { load } from '../../store/load';
 import { fruitOn } from '../bath/fruit';
 import { catchUp, comeToFront } from '../rollover/catchUp';
 import { addTask, finishTask } from '../tasks/commands';
@@ -162,7 +162,7 @@ it('leaves no title and no pending tick once the planner is emptied', async () =
   glance.leaveTick(aTick('Gym'));
 
   await phone.sqlite.execAsync('DELETE FROM tasks');
-  await dispatch(loadFrom(phone.sqlite));
+  await dispatch(load());
   await synced();
 
   expect(titlesOn(glance)).toEqual([]);

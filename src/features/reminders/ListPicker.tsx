@@ -6,6 +6,7 @@ import { Dialog } from '../../components/Dialog';
 import { Hint } from '../../components/Hint';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
+import { OptionRow } from '../../components/OptionRow';
 import { Row } from '../../components/Row';
 import { useRun } from '../../components/useRun';
 import type { RemindersService } from '../../services/reminders';
@@ -45,12 +46,10 @@ export function ListPicker({ reminders }: Props) {
         >
           <CardRows>
             {lists.map(({ id, title }) => (
-              <Row
+              <OptionRow
                 key={id}
-                role="radio"
-                aria-checked={id === chosenId}
                 title={title}
-                trailing={id === chosenId && <Icon name="check" />}
+                chosen={id === chosenId}
                 onPress={() => choose(id)}
               />
             ))}

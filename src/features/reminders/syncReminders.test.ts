@@ -38,6 +38,17 @@ describe('sync turns itself off', () => {
     expect(reminders.all()).toMatchObject([{ id: link() }]);
   });
 
+  it("when the phone's default list is lost, which silences no task", async () => {
+    const { reminders, returnAt, getState } = await aSyncedPlanner({
+      settings: { remindersSync: true },
+    });
+    reminders.deleteList('reminders');
+
+    await returnAt(`${MONDAY}T10:00`);
+
+    expect(getState()).toMatchObject({ syncStop: 'listGone', tasks: [{ reminderOn: true }] });
+  });
+
   it('when its list is deleted, which silences no task', async () => {
     const { reminders, returnAt, getState } = await aSyncedPlanner();
     reminders.deleteList('home');

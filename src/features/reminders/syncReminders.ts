@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { clearLink, forgetOrphan, readLinkedTaskIds, readOrphanIds } from '../../db/reminderLinks';
 import type { RemindersService } from '../../services/reminders';
 import { cameToFront, committed, loaded } from '../../store/events';
-import type { Listener, Thunk } from '../../store/store';
+import type { Listener, State, Thunk } from '../../store/store';
 import type { Task } from '../../types/task';
 import { hasReminder } from '../alerts/hasReminder';
 import { selectTask } from '../tasks/selectors';
@@ -32,12 +32,14 @@ function removeOrphans(reminders: RemindersService): Thunk {
   };
 }
 
-function sync(reminders: RemindersService, tasks: Task[]): Thunk {
+/** `saved` narrows it to the tasks of one change. */
+function sync(reminders: RemindersService, saved?: Task[]): Thunk {
   return async (dispatch, getState) => {
     const { remindersSync } = getState().settings;
-    const ids = tasks
+    const ids = (saved ?? getState().tasks)
       .filter((task) => task.externalReminderId !== null || (remindersSync && hasReminder(task)))
       .map((task) => task.id);
+    // A refusal is explained when a task first needs its reminder, which is when it matters.
     if (ids.length > 0) {
       if (remindersSync) await dispatch(stopSyncIfBlocked(reminders));
       await dispatch(syncTasks(reminders, ids));
@@ -47,23 +49,21 @@ function sync(reminders: RemindersService, tasks: Task[]): Thunk {
   };
 }
 
+function syncsAlike({ settings: a }: State, { settings: b }: State): boolean {
+  return a.remindersSync === b.remindersSync && a.remindersListId === b.remindersListId;
+}
+
 /** Keeps tasks and device reminders in line. What fails is tried again on the next foreground. */
 export const syncReminders: Listener = (startListening) => {
   const turns = new Mutex();
 
   startListening({
     matcher: isAnyOf(loaded, committed, cameToFront),
-    effect: async (action, { dispatch, getState, extra: { reminders } }) => {
-      if (!reminders) return;
-      // A save concerns only the tasks in it. A change of settings may concern them all.
-      const isSave = committed.match(action) && !action.payload.settings;
-      if (isSave && !action.payload.tasks) return;
-      await turns
-        .runExclusive(() => {
-          const tasks = isSave ? (action.payload.tasks?.save ?? []) : getState().tasks;
-          return dispatch(sync(reminders, tasks));
-        })
-        .catch(ignore);
+    effect: async (action, { dispatch, getState, getOriginalState, extra: { reminders } }) => {
+      const isSave = committed.match(action) && syncsAlike(getOriginalState(), getState());
+      if (!reminders || (isSave && !action.payload.tasks)) return;
+      const saved = isSave ? (action.payload.tasks?.save ?? []) : undefined;
+      await turns.runExclusive(() => dispatch(sync(reminders, saved))).catch(ignore);
     },
   });
 };

@@ -3,6 +3,7 @@ import { commit } from '../../store/commit';
 import type { State, Thunk } from '../../store/store';
 import { instantAt } from '../../utils/wallClock';
 import { hasReminder } from '../alerts/hasReminder';
+import { changeSettings } from '../settings/commands';
 import { applyTaskRule, type TaskRule } from '../tasks/changeTasks';
 import { selectTask } from '../tasks/selectors';
 import { deletedOutside, linked, tickedOutside, unlinked } from './links';
@@ -35,6 +36,17 @@ function matches(reminder: Reminder, { title, notes, dueAt }: ReminderDraft): bo
   return reminder.title === title && reminder.notes === notes && reminder.dueAt === dueAt;
 }
 
+/** Unless the default list is known by its id, losing it would look like deleting each reminder. */
+function rememberListOf(reminders: RemindersService, reminderId: string): Thunk {
+  return async (dispatch, getState) => {
+    const reminder = await reminders.get(reminderId);
+    const { remindersSync, remindersListId } = getState().settings;
+    if (reminder && remindersSync && remindersListId === null) {
+      await dispatch(changeSettings({ remindersListId: reminder.listId }));
+    }
+  };
+}
+
 function createReminder(reminders: RemindersService, taskId: string): Thunk {
   return async (dispatch, getState) => {
     const wanted = wantedReminder(getState(), taskId);
@@ -46,6 +58,7 @@ function createReminder(reminders: RemindersService, taskId: string): Thunk {
       // If the write failed or the task has gone meanwhile, nothing would ever remove it.
       if (linkOf(getState(), taskId) !== reminderId) await reminders.remove(reminderId);
     }
+    if (wanted.listId === null) await dispatch(rememberListOf(reminders, reminderId));
   };
 }
 

@@ -4,9 +4,13 @@ import { aSnapshot } from '../../../test/support/glance';
 import { MONDAY, TUESDAY, WEDNESDAY } from '../../../test/support/records';
 import { schemes } from '../../theme';
 import { phoneClock } from '../clock';
+import { phoneNotifications } from '../notifications';
 import { phoneGlance, registerGlance } from './phoneGlance.android';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('../notifications', () => ({
+  phoneNotifications: { ids: async () => ['task/A/1', 'task/B/1'], cancel: jest.fn() },
+}));
 // Only the library's native module is replaced, so its own rules for a widget's tree still apply.
 jest.mock('react-native-android-widget', () => {
   const reactNative = jest.requireActual('react-native');
@@ -172,4 +176,15 @@ describe('a tap on a task', () => {
 
     expect(rows()).toContain('B');
   });
+});
+
+it('cancels the alert of a task that is ticked on it', async () => {
+  phoneNotifications.cancel.mockClear();
+
+  await wake('WIDGET_CLICK', {
+    clickAction: 'TICK',
+    clickActionData: JSON.stringify({ taskId: 'A', day: MONDAY }),
+  });
+
+  expect(phoneNotifications.cancel.mock.calls).toEqual([['task/A/1']]);
 });

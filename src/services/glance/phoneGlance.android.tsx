@@ -9,6 +9,7 @@ import {
 import { schemes } from '../../theme';
 import { tickSchema } from '../../types/tick';
 import { phoneClock } from '../clock';
+import { phoneNotifications } from '../notifications';
 import { AndroidWidget, TICK_ACTION } from './AndroidWidget';
 import { dayToShow } from './dayToShow';
 import type { GlanceService } from './glance';
@@ -39,6 +40,11 @@ async function recordTap(data: unknown): Promise<void> {
   const day = currentDay()?.date ?? drawnDay;
   await files.addTick({ id: randomUUID(), taskId, day, madeAt: phoneClock.now() });
   await redraw();
+  // The app may stay closed until after the task's alert is due.
+  const alertIds = (await phoneNotifications.ids()).filter((id) =>
+    id.startsWith(`task/${taskId}/`),
+  );
+  await Promise.all(alertIds.map((id) => phoneNotifications.cancel(id)));
 }
 
 export const phoneGlance: GlanceService = {
