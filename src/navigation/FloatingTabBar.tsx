@@ -70,6 +70,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, 8) + 4 }]}
     >
+      <View style={styles.floor} />
       <View style={styles.pill}>
         <View style={pickStyles(styles, 'backing', { outlined: dark })}>
           {FROSTED && (
@@ -105,6 +106,8 @@ const useStyles = themedStyles((colours) => ({
     position: 'absolute',
     right: 0,
   },
+  // Rows slide under the bar, and do not come out again beneath it.
+  floor: { ...StyleSheet.absoluteFill, backgroundColor: colours.page, top: 34 },
   pill: {
     alignItems: 'center',
     borderRadius: 32,

@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     marginTop: -4,
-    paddingLeft: 60,
+    justifyContent: 'space-evenly',
+    paddingRight: 12,
   },
 });
