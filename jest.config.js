@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These ship untranspiled source or ES modules.
 const TRANSPILED = [
   '@?react-native',
@@ -35,7 +37,10 @@ function phoneProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // On two cores the default is a single worker.
+  maxWorkers: Math.min(availableParallelism(), 6),
+  // The first screen test waits for Babel to compile React Native.
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'rules',

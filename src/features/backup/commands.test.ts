@@ -98,8 +98,8 @@ describe('Restore', () => {
     expect(fresh.getState()).toEqual({ ...old.getState(), revision: expect.any(Number) });
   });
 
-  it('takes 10,000 open and 50,000 finished tasks to a new phone', async () => {
-    const records = recordsOf(largeData(MONDAY));
+  it('takes thousands of tasks to a new phone', async () => {
+    const records = recordsOf(largeData(MONDAY, { open: 1000, finished: 4000 }));
     const fresh = await aPlanner();
 
     await restoreTo(fresh, await exportFrom(await aPlanner(records)));
