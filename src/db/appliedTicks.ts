@@ -4,8 +4,8 @@ import { defineTable } from './table';
 
 export const appliedTicksTable = defineTable('appliedTicks', appliedTickSchema);
 
-export function readAppliedTicks(sql: Sql, ids: string[]): Promise<AppliedTick[]> {
-  return appliedTicksTable.select(sql, 'WHERE id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(ids),
+export function readAppliedTicks(sql: Sql, taskIds: string[]): Promise<AppliedTick[]> {
+  return appliedTicksTable.select(sql, 'WHERE taskId IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(taskIds),
   ]);
 }

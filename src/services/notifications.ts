@@ -35,6 +35,7 @@ export type NotificationsService = {
 
 let tapListener: TapListener | undefined;
 let unheardTap: Notification | undefined;
+let launchAlertId: string | undefined | null = null;
 
 function reportTap(notification: Notification | undefined): void {
   const subject = alertSubjectSchema.safeParse(notification?.data);
@@ -110,7 +111,11 @@ export const phoneNotifications: NotificationsService = {
     tapListener = listener;
     reportTap(unheardTap);
     notifee.getInitialNotification().then(
-      (initial) => reportTap(initial?.notification),
+      (initial) => {
+        // Android gives the same answer for as long as the activity lives.
+        if (initial?.notification.id !== launchAlertId) reportTap(initial?.notification);
+        launchAlertId = initial?.notification.id;
+      },
       () => undefined,
     );
     return () => {

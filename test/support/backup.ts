@@ -40,7 +40,7 @@ export function everyKindOfRecord() {
     routines: [...sample.routines, deleted],
     routineEntries: [...sample.routineEntries, aRoutineEntry(deleted.id, SUNDAY)],
     focusSessions: [aFocusSession('focus', { taskId: awkward.id })],
-    appliedTicks: [{ id: 'tick', appliedAt: Date.parse(SUNDAY) }],
+    appliedTicks: [{ id: 'tick', taskId: 'Post the parcel', appliedAt: Date.parse(SUNDAY) }],
   };
 }
 

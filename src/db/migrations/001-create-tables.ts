@@ -106,8 +106,10 @@ export const createTables = `
 
   CREATE TABLE appliedTicks (
     id        TEXT PRIMARY KEY,
+    taskId    TEXT NOT NULL,
     appliedAt INTEGER NOT NULL
   ) STRICT;
+  CREATE INDEX appliedTicks_task ON appliedTicks (taskId);
 
   -- Device reminders that no task links to any more wait here to be removed from the phone.
   CREATE TABLE orphanedReminders (

@@ -111,3 +111,13 @@ it('stores neither the task nor the tick when the write fails between them', asy
   expect(await phone.stored('tasks')).toEqual([gym]);
   expect(await phone.stored('appliedTicks')).toEqual([]);
 });
+
+it('does not let a delayed second tick for the same effort reverse an Undo', async () => {
+  const planner = await aPlanner({ tasks: [gym], now: `${MONDAY}T18:00` });
+  await planner.dispatch(applyTicks([{ ...aTick('Gym'), id: 'on the widget' }]));
+  await planner.dispatch(reopenTask(gym));
+
+  await planner.dispatch(applyTicks([{ ...aTick('Gym'), id: 'on the watch' }]));
+
+  expect(planner.task('Gym').status).toBe('open');
+});

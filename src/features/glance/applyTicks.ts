@@ -1,6 +1,7 @@
 import { readAppliedTicks } from '../../db/appliedTicks';
 import { commit } from '../../store/commit';
 import type { Thunk } from '../../store/store';
+import type { AppliedTick } from '../../types/appliedTick';
 import type { Task } from '../../types/task';
 import type { Tick } from '../../types/tick';
 import { applyTaskRule } from '../tasks/changeTasks';
@@ -19,16 +20,25 @@ function ticked(input: TaskInput, ticks: Tick[]): TaskChange {
   return { save: [...done.values()] };
 }
 
+/** The watch cannot see a widget's tick, so the same effort can arrive twice, under two ids. */
+function covers(counted: AppliedTick, tick: Tick): boolean {
+  return (
+    counted.id === tick.id || (counted.taskId === tick.taskId && tick.madeAt < counted.appliedAt)
+  );
+}
+
 /** Counts the ticks that are new. Their ids go in the same commit, so a replay reverses no Undo. */
 export function applyTicks(ticks: Tick[]): Thunk {
   return async (dispatch, _, { db }) => {
-    const ids = ticks.map(({ id }) => id);
-    const applied = await db.queue((sql) => readAppliedTicks(sql, ids));
-    const fresh = ticks.filter((tick) => !applied.some(({ id }) => id === tick.id));
+    const taskIds = ticks.map(({ taskId }) => taskId);
+    const applied = await db.queue((sql) => readAppliedTicks(sql, taskIds));
+    const fresh = ticks.filter((tick) => !applied.some((counted) => covers(counted, tick)));
     await dispatch(
       commit((input) => ({
         tasks: applyTaskRule(input, (taskInput) => ticked(taskInput, fresh)),
-        appliedTicks: { save: fresh.map(({ id }) => ({ id, appliedAt: input.now.instant })) },
+        appliedTicks: {
+          save: fresh.map(({ id, taskId }) => ({ id, taskId, appliedAt: input.now.instant })),
+        },
       })),
     );
   };
