@@ -31,6 +31,7 @@ function aRecogniser({ onDevice = true, granted = true, installed = ['en-GB'], .
     requestMicrophonePermissionsAsync: async () => ({ granted }),
     androidTriggerOfflineModelDownload: jest.fn(async () => ({ status: 'opened_dialog' })),
     start: jest.fn(() => (microphoneOn = true)),
+    setAudioSessionActiveIOS: jest.fn(),
     stop: release,
     abort() {
       emitSoon('error', { error: 'aborted' });
@@ -231,5 +232,20 @@ describe('letting go of the microphone', () => {
     const events = await listen();
     hear('tidy desk', true);
     expect(events).toEqual(['final: tidy desk']);
+  });
+});
+
+test("it takes US English when the phone's own dialect is not on offer", async () => {
+  aRecogniser({ installed: ['de-DE', 'en-AE', 'en-US'] });
+  await listen();
+  expect(recogniser.start).toHaveBeenCalledWith(expect.objectContaining({ lang: 'en-US' }));
+});
+
+test('it lets other audio carry on afterwards on iOS', async () => {
+  aRecogniser();
+  await listen();
+  await stop();
+  expect(recogniser.setAudioSessionActiveIOS).toHaveBeenCalledWith(false, {
+    notifyOthersOnDeactivation: true,
   });
 });

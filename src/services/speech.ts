@@ -34,10 +34,9 @@ const AWAKE_TAG = 'speech';
 /** The phone's own tag, such as en-NL, may not be on offer. Then the same language will do. */
 function closestTo(offered: string[]): string | undefined {
   const [{ languageTag, languageCode }] = getLocales();
-  return (
-    offered.find((tag) => tag === languageTag) ??
-    offered.find((tag) => tag.startsWith(`${languageCode}-`))
-  );
+  const dialects = offered.filter((tag) => tag.startsWith(`${languageCode}-`));
+  // US English is the dialect that a phone is most likely to have on the device.
+  return [languageTag, 'en-US'].find((tag) => dialects.includes(tag)) ?? dialects[0];
 }
 
 /** A language that is recognised without a network, or why there is none. */

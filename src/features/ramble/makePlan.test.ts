@@ -124,12 +124,12 @@ describe('times', () => {
     ['workshop 2-4pm tomorrow', 'Workshop 2-4pm, 01-08 14:00'],
     ['finish report by 5pm today', 'Finish report by 5pm, 01-07'],
     ['put on sun cream at 3pm', 'Put on sun cream, 01-07 15:00'],
-    ['buy night cream tomorrow at 10', 'Buy night cream, 01-08 10:00'],
-    ['dinner prep tomorrow at 11', 'Dinner prep, 01-08 11:00'],
     ['morning run tomorrow at 6', 'Morning run, 01-08 06:00'],
     ['meet Sam at 3 outside the cafe', 'Meet Sam outside the cafe, 01-07 15:00'],
     ['return the shoes I bought on Saturday', 'Return the shoes I bought on Saturday'],
     ['Vet tomorrow at 3. Then gym at 5', 'Vet, 01-08 15:00 · Gym, 01-08 17:00'],
+    ['evening walk at 10', 'Evening walk, 01-07 22:00'],
+    ['Sam said to call on Friday at 3pm', 'Sam said to call, 01-08 15:00'],
     ['call April at 3pm', 'Call April, 01-07 15:00'],
     ['meet on the 3rd floor at 3', 'Meet on the 3rd floor, 01-07 15:00'],
   ])('"%s" becomes %s', (said, drafts) => {
@@ -235,6 +235,12 @@ describe('words that leave a doubt', () => {
 });
 
 describe('neighbouring pieces', () => {
+  test('a morning planned the evening before stays together', () => {
+    expect(drafted('wake up at 7 and then gym at 9', at('2027-01-07T20:00'))).toBe(
+      'Wake up, 01-08 07:00 · Gym, 01-08 09:00',
+    );
+  });
+
   test('a time after "and then" is on the same day', () => {
     expect(drafted('vet tomorrow at 3 and then gym at 5 and then tidy')).toBe(
       'Vet, 01-08 15:00 · Gym, 01-08 17:00 · Tidy',

@@ -24,7 +24,8 @@ const TAKES_ON = /\b(?:work|start|focus|decide|notes|feedback|put|try) $/i;
 const OWNS_OR_SHIFTS = /^(?:['’]s| week| fortnight| after next)\b/i;
 
 // "The shoes I bought on Saturday".
-const IN_THE_PAST = /\b(?:was|were|had|did|sent|bought|said|went|came|saw|met|ordered|borrowed)\b/i;
+const IN_THE_PAST =
+  /\b(?:(?:was|were) \w+|did|sent|bought|got|went|came|saw|met|ordered|borrowed) $/i;
 const JOINS_DAYS = /^ ?(?:to|till|until|through|in|of|after|before|[–-]|) ?$/i;
 
 function isWeekday({ reading }: Mention): boolean {

@@ -1,5 +1,6 @@
 import type { Plan } from '../../../types/task';
 import type { Moment } from '../../../types/time';
+import { dayOfPlan } from '../../../utils/plannerDay';
 import { findDayWords, type DayWords } from './dayWords';
 import { WEEKDAY } from './grammar';
 import { findMentions, isRightBefore, textBetween, type Mention, type Span } from './mentions';
@@ -62,6 +63,9 @@ export function readPiece(words: string, now: Moment, handedDay?: DayWords): Rea
   const times = isDayInDoubt ? [] : findTimeWords(mentions, days);
   const fitting = times.filter((time) => !ownDay || belongsTo(time, ownDay, days));
   const time = fitting.length === 1 ? fitting[0] : undefined;
+  const plan = time
+    ? planAt(time, { date, dayText: day?.text ?? '', now })
+    : { date, startTime: null };
 
   return {
     // "2 to 4pm" says more than its start does, so it stays in the title.
@@ -69,7 +73,12 @@ export function readPiece(words: string, now: Moment, handedDay?: DayWords): Rea
       date: ownDay?.date ? ownDay : undefined,
       startTime: time?.isRange ? undefined : time,
     }),
-    plan: time ? planAt(time, { date, dayText: day?.text ?? '', now }) : { date, startTime: null },
-    day,
+    plan,
+    // A time that has moved on to tomorrow hands that day on, as if it had been said.
+    day:
+      day ??
+      (time && dayOfPlan(plan, now) !== now.today
+        ? { ...time, text: '', date: plan.date }
+        : undefined),
   };
 }

@@ -1,7 +1,7 @@
 import type { Plan } from '../../../types/task';
 import type { Day, Moment } from '../../../types/time';
 import { shiftDay } from '../../../utils/days';
-import { partOfDay, resolvePlan } from '../../../utils/plannerDay';
+import { isStillAhead, partOfDay, resolvePlan } from '../../../utils/plannerDay';
 import { toTime } from '../../../utils/times';
 import { endsPhrase, introducesTopic } from './grammar';
 import { isEmbedded, isRightBefore, widened, type Mention, type Span } from './mentions';
@@ -21,11 +21,9 @@ const MORNING = /morning/i;
 const SAYS_MORNING = /^morning |\bin the morning\b/i;
 const MORNING_TASK = /\b(?:breakfast|alarm|(?:wake|get) up)(?: tomorrow)? $/i;
 const EVENING = /evening|night/i;
-const EVENING_TASK = /\b(?:evening|night|dinner|supper)\b/i;
-const LATE_TASK = /\b(?:evening|night|dinner|supper|bed) $/i;
+const EVENING_TASK = /\b(?:evening|night|dinner|supper|bed(?= at))\b/i;
 const NIGHT = /night/i;
 const LAST_AFTERNOON_HOUR = 6;
-const LAST_DINNER_HOUR = 9;
 const NOON = 12;
 
 function clockOf({ reading }: Mention) {
@@ -91,9 +89,8 @@ function hourOf(time: Mention, { date, dayText, now }: Setting): number {
     return hour;
   if (hour < LAST_AFTERNOON_HOUR && NIGHT.test(whenText)) return hour;
 
-  // "Dinner with Sam at 7" is in the evening, and "dinner prep at 11" is not.
-  const suitsEvening = hour <= LAST_DINNER_HOUR && EVENING_TASK.test(time.before + time.after);
-  const saysEvening = EVENING.test(whenText) || LATE_TASK.test(time.before) || suitsEvening;
+  const saysEvening =
+    EVENING.test(whenText) || EVENING_TASK.test(time.before + time.text + time.after);
   const hasPassed = (date ?? now.date) === now.date && toTime(hour * 60 + minute) < now.time;
   return hour <= LAST_AFTERNOON_HOUR || saysEvening || hasPassed ? hour + NOON : hour;
 }
@@ -107,6 +104,6 @@ export function planAt(time: Mention, setting: Setting): Plan {
   if (isAfterMidnight) return { date: shiftDay(date ?? now.today, 1), startTime };
   const plan = resolvePlan({ date, startTime }, now);
   // Said in the evening, "wake up at 7" is for tomorrow.
-  const isNextMorning = date === null && hour < NOON && partOfDay(now) === 'evening';
-  return isNextMorning ? { date: shiftDay(now.today, 1), startTime } : plan;
+  const isForTomorrow = date === null && partOfDay(now) === 'evening' && !isStillAhead(plan, now);
+  return isForTomorrow ? { date: shiftDay(now.today, 1), startTime } : plan;
 }
