@@ -148,7 +148,7 @@ it('restores a backup on a new phone, and asks about the alerts in it', async ()
   await openPermissionsOn(phone);
 
   await tap('I have a backup');
-  await tap('Replace everything');
+  await tap('Restore');
 
   expect(phone.notifications.scheduled()).toMatchObject([{ title: 'Dentist' }]);
 });

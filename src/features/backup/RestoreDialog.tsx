@@ -31,10 +31,15 @@ export function RestoreDialog({ backup, onClose }: Props) {
       onDismiss={rewrite.close}
     >
       <BackupContents records={backup.tables} />
-      <Text style={styles.warning}>{t('backup.restore.replaces')}</Text>
+      {settings.welcomed && <Text style={styles.warning}>{t('backup.restore.replaces')}</Text>}
       {stopsSync && <Hint icon="bell">{t('backup.restore.stopsSync')}</Hint>}
       {settings.welcomed && <ExportFirst exporting={exporting} disabled={rewrite.busy} />}
-      <RewriteButtons action="restore" rewrite={rewrite} disabled={exporting.busy} />
+      <RewriteButtons
+        action="restore"
+        rewrite={rewrite}
+        disabled={exporting.busy}
+        nothingToLose={!settings.welcomed}
+      />
     </Dialog>
   );
 }

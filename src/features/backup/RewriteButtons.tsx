@@ -7,9 +7,14 @@ import { metrics } from '../../theme';
 import { Spinner } from './Spinner';
 import type { Rewrite } from './useRewrite';
 
-type Props = { action: 'restore' | 'erase'; rewrite: Rewrite; disabled?: boolean };
+type Props = {
+  action: 'restore' | 'erase';
+  rewrite: Rewrite;
+  disabled?: boolean;
+  nothingToLose?: boolean;
+};
 
-export function RewriteButtons({ action, rewrite, disabled }: Props) {
+export function RewriteButtons({ action, rewrite, disabled, nothingToLose }: Props) {
   const { t } = useTranslation();
   const { start, busy, problem, close } = rewrite;
 
@@ -24,13 +29,22 @@ export function RewriteButtons({ action, rewrite, disabled }: Props) {
   return (
     <>
       {problem !== null && <Hint announced>{problem}</Hint>}
-      <Button
-        kind="careful"
-        label={t(`backup.${action}.yes`)}
-        disabled={disabled}
-        onPress={start}
-      />
-      <Button kind="main" label={t('backup.keep')} onPress={close} />
+      {nothingToLose ? (
+        <>
+          <Button kind="main" label={t('backup.restore.start')} onPress={start} />
+          <Button kind="quiet" label={t('common.cancel')} onPress={close} />
+        </>
+      ) : (
+        <>
+          <Button
+            kind="careful"
+            label={t(`backup.${action}.yes`)}
+            disabled={disabled}
+            onPress={start}
+          />
+          <Button kind="main" label={t('backup.keep')} onPress={close} />
+        </>
+      )}
     </>
   );
 }

@@ -43,12 +43,11 @@ export function editRoutine({ id }: Routine, fields: RoutineFields): Thunk<Outco
 
 /** A routine that has earned fruit keeps its row, for History to name. */
 export function deleteRoutine(routine: Routine): Thunk<Outcome> {
-  const remove = commit(({ now }) => ({
-    routines:
-      routine.showUpCount > 0
-        ? { save: [{ ...routine, deletedAt: now.instant }] }
-        : { remove: [routine.id] },
-  }));
+  const remove = commit(({ state, now }) => {
+    const current = selectRoutine(state, routine.id) ?? routine;
+    const kept = { save: [{ ...current, deletedAt: now.instant }] };
+    return { routines: current.showUpCount > 0 ? kept : { remove: [routine.id] } };
+  });
   return withOutcome(remove, {
     message: t('routines.deleted', { title: routine.title }),
     undo: asUndo(commit(() => ({ routines: { save: [routine] } }))),

@@ -26,6 +26,7 @@ export const backup = {
     replaces: "It takes the place of everything that's in Soak now, and that can't be undone.",
     stopsSync: 'Reminders sync will be off afterwards.',
     yes: 'Replace everything',
+    start: 'Restore',
     working: 'Restoring…',
     done: 'Your backup is restored. Welcome back.',
   },
