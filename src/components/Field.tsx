@@ -17,11 +17,13 @@ type FieldProps = TextInputProps & {
   look?: 'boxed' | 'underlined' | 'bare';
   /** What is wrong with the text. It goes above a tall field, whose end may be out of sight. */
   message?: string;
+  /** For one long line of text, which Return still ends. */
+  wraps?: boolean;
   ref?: Ref<TextInput>;
 };
 
 // There is no maxLength: it would drop the end of pasted text, and can cut an emoji in half.
-export function Field({ label, look = 'boxed', message, style, ...input }: FieldProps) {
+export function Field({ label, look = 'boxed', message, wraps, style, ...input }: FieldProps) {
   const styles = useStyles();
   const { colours, dark } = useAppearance();
   const hint = message ? <Hint announced>{message}</Hint> : null;
@@ -30,6 +32,8 @@ export function Field({ label, look = 'boxed', message, style, ...input }: Field
       {input.multiline && hint}
       <TextInput
         aria-label={label}
+        multiline={wraps}
+        blurOnSubmit={!input.multiline}
         keyboardAppearance={dark ? 'dark' : 'light'}
         placeholderTextColor={colours.soft}
         selectionColor={`${colours.accent}99`}
@@ -65,7 +69,7 @@ export function FormField<Values extends FieldValues>({
     <Field
       ref={ref}
       value={value}
-      multiline={wraps}
+      wraps={wraps}
       onChangeText={onChange}
       onBlur={onBlur}
       message={fieldState.error?.message}

@@ -41,7 +41,6 @@ export function Row({
   return onPress ? (
     <Tappable
       label={title}
-
       disabled={disabled}
       onPress={onPress}
       style={styles.row}

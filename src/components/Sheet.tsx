@@ -16,6 +16,7 @@ import { themedStyles, useAppearance } from './appearance';
 import { column, useBottomClearance } from './column';
 import { NoticeBar } from './NoticeBar';
 import { RoundButton } from './RoundButton';
+import { useMeantTap } from './taps';
 import { Text } from './Text';
 import { useClose } from './useClose';
 import { useIsTextLarge } from './useIsTextLarge';
@@ -30,6 +31,7 @@ export function Sheet({ title, above, footer, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const close = useClose();
+  const scrimTap = useMeantTap(close);
   const { top } = useSafeAreaInsets();
   const clearance = useBottomClearance();
   // Large words would leave no room under a pinned header.
@@ -70,7 +72,7 @@ export function Sheet({ title, above, footer, children }: Props) {
         aria-hidden
         accessible={false}
         tabIndex={-1}
-        onPress={close}
+        {...scrimTap}
         style={StyleSheet.absoluteFill}
       />
       <View

@@ -22,6 +22,8 @@ export function SwitchRow({ title, detail, icon, disabled, value, onChange }: Pr
       disabled={disabled}
       title={title}
       detail={detail}
+      // VoiceOver reads a switch's value as on or off, and so would skip the second line.
+      accessibilityHint={detail}
       onPress={() => onChange(!value)}
       leading={<IconTile icon={icon} />}
       trailing={

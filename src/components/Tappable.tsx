@@ -1,15 +1,13 @@
-import { useRef } from 'react';
 import {
   Pressable,
   StyleSheet,
-  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { metrics } from '../theme';
 import { pickStyles } from './pickStyles';
-import { isMeant, touchOf, type Touch } from './taps';
+import { useMeantTap } from './taps';
 
 type Props = Omit<PressableProps, 'style' | 'disabled' | 'onPress' | 'onPressIn'> & {
   /** What a screen reader calls it. */
@@ -31,20 +29,15 @@ export function Tappable({
   style,
   ...rest
 }: Props) {
-  const down = useRef<Touch>(null);
-
-  function press(event: GestureResponderEvent) {
-    const up = touchOf(event);
-    if (repeats || !down.current || !up || isMeant(down.current, up)) onPress();
-  }
+  const meantTap = useMeantTap(onPress);
 
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPressIn={(event) => (down.current = touchOf(event))}
-      onPress={press}
+      onPressIn={meantTap.onPressIn}
+      onPress={repeats ? () => onPress() : meantTap.onPress}
       style={({ pressed }) => [pickStyles(styles, 'target', { pressed, disabled }), style]}
       {...rest}
     />

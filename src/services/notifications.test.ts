@@ -4,7 +4,7 @@ const [ALLOW_WHILE_IDLE, EXACT_AND_ALLOW_WHILE_IDLE] = [1, 3];
 
 const subject = { kind: 'task', id: 'dentist' };
 const alert = { id: 'a', at: Date.parse('2100-01-01'), title: 'Dentist', body: 'Noon', subject };
-const press = { type: PRESS, detail: { notification: { data: subject } } };
+const press = { type: PRESS, detail: { notification: { id: 'tapped', data: subject } } };
 
 function onPhone(os, { authorizationStatus = 1, alarm = 1 } = {}) {
   jest.resetModules();

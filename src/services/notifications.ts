@@ -35,7 +35,7 @@ export type NotificationsService = {
 
 let tapListener: TapListener | undefined;
 let unheardTap: Notification | undefined;
-let launchAlertId: string | undefined | null = null;
+let launchAlertId: string | undefined;
 
 function reportTap(notification: Notification | undefined): void {
   const subject = alertSubjectSchema.safeParse(notification?.data);

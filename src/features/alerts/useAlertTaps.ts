@@ -17,7 +17,7 @@ export function useAlertTaps(): void {
     function open({ kind, id }: AlertSubject) {
       const state = store.getState();
       if (kind === 'task' && selectTask(state, id)) {
-        navigation.navigate('TaskMenu', { taskId: id });
+        navigation.navigate('TaskMenu', { taskId: id }, { pop: true });
       } else if (selectCurrentSession(state)) {
         navigation.navigate('Focus', undefined, { pop: true });
       } else {

@@ -31,7 +31,6 @@ export function fruitOn(day: Day, { tasks, routines, routineEntries }: Efforts):
       .filter((entry) => entry.date === day && entry.routineId === routineId)
       .map(({ id, status, createdAt }): Fruit => ({
         id,
-
         title,
         status,
         earnedAt: createdAt,
