@@ -8,24 +8,28 @@ import { QuickChoices } from '../features/taskForms/QuickChoices';
 import { useTaskForm } from '../features/taskForms/useTaskForm';
 import { addTask } from '../features/tasks/commands';
 import { BLANK_FIELDS } from '../features/tasks/create';
-import { useFormats } from '../store/hooks';
+import { useAppSelector, useFormats } from '../store/hooks';
+import { selectNow } from '../store/selectors';
 import type { ScreenProps } from '../types/routes';
 import type { TaskFields } from '../types/task';
+import { dayOfPlan } from '../utils/plannerDay';
 
 export function QuickAddSheet({ navigation, route }: ScreenProps<'QuickAdd'>) {
   const { t } = useTranslation();
   const formats = useFormats();
+  const now = useAppSelector(selectNow);
   const { form, values, set } = useTaskForm({ ...BLANK_FIELDS, ...route.params });
   useLeaveGuard(values.title.trim() !== '');
 
   // The next task goes to the same day, and keeps any letters that were typed during the save.
   function getReadyForNext(saved: TaskFields) {
     const title = form.getValues('title').replace(saved.title, '').trimStart();
-    form.reset({ ...BLANK_FIELDS, title, date: saved.date });
+    form.reset({ ...BLANK_FIELDS, title, date: dayOfPlan(saved, now) });
   }
   const saving = useSave(form, addTask, getReadyForNext);
-  const addLabel = values.date
-    ? t('tasks.quickAdd.addToDay', { day: formats.day(values.date) })
+  const day = dayOfPlan(values, now);
+  const addLabel = day
+    ? t('tasks.quickAdd.addToDay', { day: formats.day(day) })
     : t('tasks.quickAdd.addToBasket');
 
   return (

@@ -22,6 +22,14 @@ it("keeps typed text across 04:00, and does not put yesterday's date back", asyn
   ]);
 });
 
+it('shows that its task has gone back to the basket overnight', async () => {
+  const phone = await editing('Call', [call]);
+
+  await returnAt(phone, `${TUESDAY}T08:00`);
+
+  expect(screen.getByRole('radio', { name: 'Basket' })).toBeChecked();
+});
+
 it('offers a reminder only once there is a time', async () => {
   const phone = await editing('Call', [call]);
   expect(screen.getByRole('switch', { name: 'Remind me' })).toBeDisabled();

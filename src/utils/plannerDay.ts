@@ -39,9 +39,22 @@ export function isPlannedFor(day: Day, dayStartHour: number): (plan: Plan) => bo
     (date === nextDay && startTime !== null && isSmallHours(startTime, dayStartHour));
 }
 
+/** The day that a person would say a plan is for: its date, except that tonight is still today. */
+export function dayOfPlan(plan: Plan, now: Moment): Day | null {
+  return isPlannedFor(now.today, now.dayStartHour)(plan)
+    ? now.today
+    : notBefore(now.today, plan.date);
+}
+
 export function isStillAhead({ date, startTime }: Plan, now: WallClock): boolean {
   if (date === null || startTime === null) return false;
   return date === now.date ? startTime > now.time : date > now.date;
+}
+
+/** The plan for that time in a planner day, unless it has passed. */
+export function stillToCome(day: Day, startTime: Time | null, now: Moment): Plan | null {
+  const plan = resolvePlan({ date: day, startTime }, now);
+  return isStillAhead(plan, now) && isPlannedFor(day, now.dayStartHour)(plan) ? plan : null;
 }
 
 /** The evening runs from 18:00 until the day turns. */

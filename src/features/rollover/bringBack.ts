@@ -1,14 +1,13 @@
 import type { Plan, Task } from '../../types/task';
 import type { Day, Moment } from '../../types/time';
-import { isPlannedFor, isStillAhead, resolvePlan } from '../../utils/plannerDay';
+import { stillToCome } from '../../utils/plannerDay';
 import { finished } from '../tasks/finish';
 import { followersOn, withPlan } from '../tasks/plan';
 import { isOpen, type TaskChange, type TaskIndex, type TaskInput } from '../tasks/taskIndex';
 
 /** The time that a returned task had, on today, if that is still to come. */
 export function sameTimeToday(task: Task, now: Moment): Plan | null {
-  const plan = resolvePlan({ date: now.today, startTime: task.lastStartTime }, now);
-  return isStillAhead(plan, now) && isPlannedFor(now.today, now.dayStartHour)(plan) ? plan : null;
+  return stillToCome(now.today, task.lastStartTime, now);
 }
 
 /** What came back today and is still waiting: all of it, and the latest planned day's part. */

@@ -7,7 +7,7 @@ import { useAppSelector, useFormats } from '../../store/hooks';
 import { selectNow } from '../../store/selectors';
 import type { Plan } from '../../types/task';
 import type { Day, Time } from '../../types/time';
-import { isStillAhead, notBefore, resolvePlan } from '../../utils/plannerDay';
+import { dayOfPlan, isStillAhead, notBefore, resolvePlan } from '../../utils/plannerDay';
 import { SOMEDAY } from '../tasks/plan';
 import { DayPicker } from './DayPicker';
 
@@ -25,10 +25,9 @@ export function PlanPicker({ plan, onChange, oldTime = null, offersBasket = fals
   const now = useAppSelector(selectNow);
   const { startTime } = plan;
 
-  // Today at 01:00 is dated tomorrow. The day that was tapped is kept, so another time goes back to it.
-  const [tapped, setTapped] = useState(plan.date);
-  const cameFromTap = resolvePlan({ date: tapped, startTime }, now).date === plan.date;
-  const day = notBefore(now.today, cameFromTap && startTime ? (tapped ?? now.today) : plan.date);
+  // Tomorrow at 01:00 is also Today at 01:00, so the day that was tapped says which was meant.
+  const [tapped, setTapped] = useState<Day | null>(null);
+  const day = tapped === plan.date ? notBefore(now.today, tapped) : dayOfPlan(plan, now);
 
   const planAt = (time: Time | null) => resolvePlan({ date: day, startTime: time }, now);
   const timeAgain = isStillAhead(planAt(oldTime), now) ? oldTime : null;

@@ -32,6 +32,10 @@ export function TaskEditor({ task }: Props) {
     leave,
   );
 
+  // A rollover can take the plan away while the form is open. Until it is edited, show it as it is.
+  const { date, startTime, reminderOn } = taskForm.isPlanDirty ? taskForm.values : task;
+  const values = { ...taskForm.values, date, startTime, reminderOn };
+
   async function askAndDelete() {
     const losses = [
       steps.length > 0 && t('tasks.editor.stepsGoToo', { count: steps.length }),
@@ -50,7 +54,7 @@ export function TaskEditor({ task }: Props) {
       header={<PageHeader leave="close" title={t('tasks.editor.editTitle')} />}
       footer={<SaveButton label={t('common.save')} saving={saving} />}
     >
-      <TaskFormFields taskForm={taskForm} task={task} />
+      <TaskFormFields taskForm={{ ...taskForm, values }} task={task} />
       <Button kind="careful" icon="trash" label={t('tasks.editor.delete')} onPress={askAndDelete} />
     </Page>
   );

@@ -11,6 +11,7 @@ export function useTaskForm(initial: TaskFields) {
   });
   const values = useWatch({ control: form.control }) as TaskFields;
   const { dirtyFields, isDirty } = form.formState;
+  const isPlanDirty = dirtyFields.date || dirtyFields.startTime || dirtyFields.reminderOn;
 
   function set(changes: Partial<TaskFields>) {
     for (const [name, value] of Object.entries(changes)) {
@@ -24,12 +25,10 @@ export function useTaskForm(initial: TaskFields) {
       Object.entries(fields).filter(([name]) => dirtyFields[name as keyof TaskFields]),
     );
     const plan: Plan = { date, startTime };
-    return dirtyFields.date || dirtyFields.startTime || dirtyFields.reminderOn
-      ? { ...edits, plan, reminderOn: fields.reminderOn }
-      : edits;
+    return isPlanDirty ? { ...edits, plan, reminderOn: fields.reminderOn } : edits;
   }
 
-  return { form, values, isDirty, set, editsIn };
+  return { form, values, isDirty, isPlanDirty, set, editsIn };
 }
 
 export type TaskForm = ReturnType<typeof useTaskForm>;

@@ -1,6 +1,6 @@
 import type { Plan, Task } from '../../types/task';
 import type { Day } from '../../types/time';
-import { isStillAhead, notBefore } from '../../utils/plannerDay';
+import { notBefore, stillToCome } from '../../utils/plannerDay';
 import { followersOf } from './family';
 import { byDayAndTime } from './order';
 import {
@@ -41,7 +41,7 @@ function moved(
   tasks: TaskIndex,
   ids: string[],
   date: Plan['date'],
-  timeFor: (task: Task) => Plan['startTime'],
+  planFor: (task: Task) => Plan,
 ): TaskChange {
   // A task keeps its place within its day, and a step its place among the other steps.
   function keepsPlace(task: Task): boolean {
@@ -54,21 +54,23 @@ function moved(
   const moving = openAmong(tasks, ids).sort(byDayAndTime);
   const landing = landingIndex(tasks, date, moving.length);
   const arrived = moving.map((task, offset) => ({
-    ...withPlan(task, { date, startTime: timeFor(task) }),
+    ...withPlan(task, planFor(task)),
     sortIndex: keepsPlace(task) ? task.sortIndex : landing + offset,
   }));
   return { save: [...moving.flatMap((task) => followersOn(tasks, task, date)), ...arrived] };
 }
 
 export function planned({ tasks, now }: TaskInput, ids: string[], plan: Plan): TaskChange {
-  return moved(tasks, ids, notBefore(now.today, plan.date), () => plan.startTime);
+  const date = notBefore(now.today, plan.date);
+  return moved(tasks, ids, date, () => ({ date, startTime: plan.startTime }));
 }
 
 /** Each task keeps its time, unless that has passed on its new day. */
 export function movedToDay({ tasks, now }: TaskInput, ids: string[], day: Day): TaskChange {
-  return moved(tasks, ids, day, ({ date, startTime }) =>
-    date === day || isStillAhead({ date: day, startTime }, now) ? startTime : null,
-  );
+  return moved(tasks, ids, day, (task) => {
+    const kept = task.date === day ? task : stillToCome(day, task.startTime, now);
+    return kept ?? { date: day, startTime: null };
+  });
 }
 
 export function movedToTop({ tasks }: TaskInput, id: string): TaskChange {

@@ -31,6 +31,9 @@ const ICONS = {
   letGo: 'wind',
 } satisfies Record<string, IconName>;
 
+// A screen that is open already is gone back to, since iOS cannot reorder its modals.
+const BACK_IF_OPEN = { pop: true };
+
 export type TaskActionName = keyof typeof ICONS;
 type TaskAction = { name: TaskActionName; icon: IconName; label: string; run: () => void };
 
@@ -61,9 +64,9 @@ export function useTaskActions(task: Task, leave?: () => void): TaskAction[] {
 
   const taskId = task.id;
   const isOnToday = isPlannedFor(today, dayStartHour)(task);
-  const edit = leaving('edit', () => navigation.navigate('TaskEditor', { taskId }));
+  const edit = leaving('edit', () => navigation.navigate('TaskEditor', { taskId }, BACK_IF_OPEN));
   const split = leaving(task.isContainer ? 'addSteps' : 'breakDown', () =>
-    navigation.navigate('BreakDown', { taskId }),
+    navigation.navigate('BreakDown', { taskId }, BACK_IF_OPEN),
   );
 
   const actions = isOpen(task)
@@ -71,8 +74,8 @@ export function useTaskActions(task: Task, leave?: () => void): TaskAction[] {
         running('done', () => finishTask(task, 'done')),
         running('tried', () => finishTask(task, 'tried')),
         !isOnToday && running('today', () => moveToToday([task])),
-        leaving('plan', () => navigation.navigate('Plan', { taskIds: [taskId] })),
-        leaving('gentle', () => navigation.navigate('MakeGentle', { taskId })),
+        leaving('plan', () => navigation.navigate('Plan', { taskIds: [taskId] }, BACK_IF_OPEN)),
+        leaving('gentle', () => navigation.navigate('MakeGentle', { taskId }, BACK_IF_OPEN)),
         split,
         !isFocusing && leaving('focus', () => navigation.navigate('FocusSetup', { taskId })),
         edit,
