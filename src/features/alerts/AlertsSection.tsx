@@ -21,7 +21,7 @@ export function AlertsSection() {
   const state = access === 'none' ? 'off' : 'on';
 
   async function allow() {
-    setRefused(!(await dispatch(askForAlerts()).catch(() => false)));
+    setRefused(!(await dispatch(askForAlerts())));
     askAgain();
   }
 

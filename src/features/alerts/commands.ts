@@ -3,12 +3,16 @@ import type { Thunk } from '../../store/store';
 
 export const alertsAllowed = createAction('alertsAllowed');
 
-/** Asks for permission unless Soak has it already, and tells whether alerts can now ring. */
+/** Asks unless Soak is allowed already, and tells whether alerts can ring. An error counts as a no. */
 export function askForAlerts(): Thunk<boolean> {
   return async (dispatch, _, { notifications }) => {
-    if ((await notifications.access()) !== 'none') return true;
-    const allowed = await notifications.requestPermission();
-    if (allowed) dispatch(alertsAllowed());
-    return allowed;
+    try {
+      if ((await notifications.access()) !== 'none') return true;
+      const allowed = await notifications.requestPermission();
+      if (allowed) dispatch(alertsAllowed());
+      return allowed;
+    } catch {
+      return false;
+    }
   };
 }

@@ -64,7 +64,7 @@ export const syncAlerts: Listener = (startListening) => {
     predicate: (action, _, before) =>
       committed.match(action) && asksForAlert(before, action.payload),
     effect: async (_, { dispatch }) => {
-      await dispatch(askForAlerts()).catch(() => undefined);
+      await dispatch(askForAlerts());
     },
   });
 };

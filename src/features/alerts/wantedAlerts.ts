@@ -9,6 +9,7 @@ import { daysFrom, shiftDay } from '../../utils/days';
 import { compareText } from '../../utils/lists';
 import { isSmallHours } from '../../utils/plannerDay';
 import { instantAt } from '../../utils/wallClock';
+import { endOf } from '../focus/timer';
 import { isWaitingOn } from '../routines/schedule';
 import { hasReminder } from './hasReminder';
 
@@ -65,9 +66,9 @@ function alertFor(state: State, { kind, id, title, date, time }: Occasion): Aler
 }
 
 function focusAlerts(session: FocusSession): Alert[] {
-  const { id, state, resumedAt, plannedMin, actualSec } = session;
-  if (state !== 'running' || resumedAt === null) return [];
-  const at = resumedAt + (plannedMin * 60 - actualSec) * 1000;
+  const { id } = session;
+  const at = endOf(session);
+  if (at === null) return [];
   return [
     {
       id: `focus/${id}/${at}`,

@@ -75,7 +75,7 @@ export function restoreBackup({ tables }: Backup): Thunk<Outcome> {
   return async (dispatch, getState) => {
     await dispatch(rewrite((sql) => replaceAllRecords(sql, forThisPhone(tables))));
     // A new phone has not been asked about notifications yet.
-    if (wantedAlerts(getState()).length > 0) dispatch(askForAlerts()).catch(() => undefined);
+    if (wantedAlerts(getState()).length > 0) void dispatch(askForAlerts());
     return { message: t('backup.restore.done') };
   };
 }

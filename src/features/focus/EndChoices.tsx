@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { announce } from '../../components/announce';
 import { Button } from '../../components/Button';
 import { SideBySide } from '../../components/SideBySide';
 import { useRun } from '../../components/useRun';
@@ -11,7 +11,7 @@ export function EndChoices() {
   const run = useRun();
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(t('focus.question'));
+    announce(t('focus.question'));
   }, [t]);
 
   return (

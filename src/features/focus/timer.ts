@@ -12,6 +12,13 @@ export function secondsLeft(session: FocusSession, now: Instant): number {
   return session.plannedMin * 60 - secondsFocused(session, now);
 }
 
+/** When the time will be up, if the timer is running. */
+export function endOf(session: FocusSession): Instant | null {
+  const { state, resumedAt } = session;
+  if (state !== 'running' || resumedAt === null) return null;
+  return resumedAt + secondsLeft(session, resumedAt) * 1000;
+}
+
 /** A run that is `endedEarly` or `timeUp` waits for Done, Tried or Keep going. */
 type Phase = 'running' | 'paused' | 'endedEarly' | 'timeUp';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { announce } from '../../components/announce';
 import { Hint } from '../../components/Hint';
 import { Section } from '../../components/Section';
 import { DraftCard } from './DraftCard';
@@ -12,7 +12,7 @@ export function DraftList({ drafting: { plan, drafts, change, titleMessage } }: 
   const { t } = useTranslation();
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(t('ramble.plan'));
+    announce(t('ramble.plan'));
   }, [t]);
 
   return (

@@ -1,16 +1,11 @@
 import type { Reminder, ReminderDraft, RemindersService } from '../../services/reminders';
-import { commit } from '../../store/commit';
 import type { State, Thunk } from '../../store/store';
 import { instantAt } from '../../utils/wallClock';
 import { hasReminder } from '../alerts/hasReminder';
 import { changeSettings } from '../settings/commands';
-import { applyTaskRule, type TaskRule } from '../tasks/changeTasks';
+import { commitTaskRule } from '../tasks/changeTasks';
 import { selectTask } from '../tasks/selectors';
 import { deletedOutside, linked, tickedOutside, unlinked } from './links';
-
-function commitRule(rule: TaskRule): Thunk {
-  return commit((input) => ({ tasks: applyTaskRule(input, rule) }));
-}
 
 function linkOf(state: State, taskId: string): string | null {
   return selectTask(state, taskId)?.externalReminderId ?? null;
@@ -53,7 +48,7 @@ function createReminder(reminders: RemindersService, taskId: string): Thunk {
     if (!wanted) return;
     const reminderId = await reminders.upsert(wanted);
     try {
-      await dispatch(commitRule((input) => linked(input, taskId, reminderId)));
+      await dispatch(commitTaskRule((input) => linked(input, taskId, reminderId)));
     } finally {
       // If the write failed or the task has gone meanwhile, nothing would ever remove it.
       if (linkOf(getState(), taskId) !== reminderId) await reminders.remove(reminderId);
@@ -75,9 +70,9 @@ function followReminder(
     const wanted = wantedReminder(getState(), taskId);
 
     if (reminder?.completed) {
-      await dispatch(commitRule((input) => tickedOutside(input, taskId, reminder.completedAt)));
+      await dispatch(commitTaskRule((input) => tickedOutside(input, taskId, reminder.completedAt)));
     } else if (!reminder && getState().settings.remindersSync) {
-      await dispatch(commitRule((input) => deletedOutside(input, taskId)));
+      await dispatch(commitTaskRule((input) => deletedOutside(input, taskId)));
     } else if (!reminder || !wanted || isInOtherList(reminder, wanted)) {
       return true;
     } else if (!matches(reminder, wanted)) {
@@ -102,6 +97,6 @@ export function syncTasks(reminders: RemindersService, taskIds: string[]): Thunk
         toUnlink.push(id);
       }
     }
-    await dispatch(commitRule((input) => unlinked(input, toUnlink)));
+    await dispatch(commitTaskRule((input) => unlinked(input, toUnlink)));
   };
 }

@@ -17,12 +17,14 @@ export function applyTaskRule({ state, now, newId }: RuleInput, rule: TaskRule):
   return { save: save.map((task) => ({ ...task, updatedAt: now.instant })), remove };
 }
 
+/** For a change that the user did not ask for, and so has no Undo. */
+export function commitTaskRule(rule: TaskRule): Thunk {
+  return commit((input) => ({ tasks: applyTaskRule(input, rule) }));
+}
+
 /** Never rejects: the basket shows what is still waiting to return, and the next minute tries again. */
 export function rollOver(): Thunk {
-  return (dispatch) =>
-    dispatch(commit((input) => ({ tasks: applyTaskRule(input, rolledOver) }))).catch(
-      () => undefined,
-    );
+  return (dispatch) => dispatch(commitTaskRule(rolledOver)).catch(() => undefined);
 }
 
 /** Commits a task rule and tells what it changed. */

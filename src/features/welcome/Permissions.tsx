@@ -4,9 +4,10 @@ import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
 import { useServices } from '../../services/services';
+import { askForAlerts } from '../alerts/commands';
 import { HaveBackupButton } from '../backup/HaveBackupButton';
 import { BathScene } from '../bath/BathScene';
-import { allowAlerts, allowReminders } from './commands';
+import { allowReminders } from './commands';
 import { PermissionCard } from './PermissionCard';
 
 type Props = { onFinished: () => void };
@@ -32,7 +33,7 @@ export function Permissions({ onFinished }: Props) {
         </Text>
         <Text centred>{t('welcome.permissionsIntro')}</Text>
       </View>
-      <PermissionCard name="alerts" icon="bell" request={allowAlerts} />
+      <PermissionCard name="alerts" icon="bell" request={askForAlerts} />
       {reminders && <PermissionCard name="reminders" icon="select" request={allowReminders} />}
       <Text variant="detail" centred>
         {t('welcome.privacy')}
