@@ -1,4 +1,4 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { Change, Records, TableName } from '../types/change';
 import type { Settings } from '../types/settings';
 import type { Moment, Region } from '../types/time';
@@ -9,6 +9,11 @@ type Loaded = { [Name in MirroredTable]: Records[Name][] };
 
 /** The store was filled from the database: at launch, on a new day, after Restore or Erase. */
 export const loaded = createAction<{ now: Moment; settings: Settings; records: Loaded }>('loaded');
+
+/** The load at launch is followed by `cameToFront`, so a listener for both can skip it. */
+export function isFirstLoad(action: UnknownAction, before: { revision: number }): boolean {
+  return loaded.match(action) && before.revision === 0;
+}
 
 /** A change is safely in the database. */
 export const committed = createAction<Change>('committed');

@@ -174,3 +174,12 @@ describe('the phone', () => {
     expect(await phone.stored('tasks')).toHaveLength(1);
   });
 });
+
+it('looks over the alerts once at launch', async () => {
+  const phone = await aPhone({ tasks: [dentist] });
+  const ids = jest.spyOn(phone.notifications, 'ids');
+
+  await launchOn(phone).finally(settle);
+
+  expect(ids).toHaveBeenCalledTimes(1);
+});

@@ -1,6 +1,6 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
-import { cameToFront, committed, loaded } from '../../store/events';
+import { cameToFront, committed, isFirstLoad, loaded } from '../../store/events';
 import type { Environment, Listener, State } from '../../store/store';
 import type { Alert } from '../../types/alert';
 import { asksForAlert } from './asksForAlert';
@@ -10,6 +10,7 @@ import { wantedAlerts } from './wantedAlerts';
 const isDataOrAccessChange = isAnyOf(loaded, committed, cameToFront, alertsAllowed);
 
 function mayChangeAlerts(action: UnknownAction, state: State, before: State): boolean {
+  if (isFirstLoad(action, before)) return false;
   return isDataOrAccessChange(action) || state.now.timeZone !== before.now.timeZone;
 }
 

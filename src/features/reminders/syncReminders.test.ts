@@ -156,3 +156,12 @@ it('ends with one reminder for a task that wants one, and none otherwise, whatev
     }),
   );
 });
+
+it('reads each reminder once at launch', async () => {
+  const { phone } = await aSyncedPlanner();
+  const get = jest.spyOn(phone.reminders, 'get');
+
+  await launchOn(phone).finally(settle);
+
+  expect(get).toHaveBeenCalledTimes(1);
+});

@@ -2,7 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 import { clearLink, forgetOrphan, readLinkedTaskIds, readOrphanIds } from '../../db/reminderLinks';
 import type { RemindersService } from '../../services/reminders';
-import { cameToFront, committed, loaded } from '../../store/events';
+import { cameToFront, committed, isFirstLoad, loaded } from '../../store/events';
 import type { Listener, State, Thunk } from '../../store/store';
 import type { Task } from '../../types/task';
 import { hasReminder } from '../alerts/hasReminder';
@@ -60,6 +60,7 @@ export const syncReminders: Listener = (startListening) => {
   startListening({
     matcher: isAnyOf(loaded, committed, cameToFront),
     effect: async (action, { dispatch, getState, getOriginalState, extra: { reminders } }) => {
+      if (isFirstLoad(action, getOriginalState())) return;
       const isSave = committed.match(action) && syncsAlike(getOriginalState(), getState());
       if (!reminders || (isSave && !action.payload.tasks)) return;
       const saved = isSave ? (action.payload.tasks?.save ?? []) : undefined;
